@@ -1,0 +1,32 @@
+const PLATFORMS = ['ios', 'android'];
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: PLATFORMS.map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    rootDir: __dirname,
+    roots: ['<rootDir>/tests'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    // The react-native build of axios resolves without sending under jest-expo's mocked XHR.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+  })),
+};

@@ -1,0 +1,3 @@
+export interface HapticAdapter {
+  playHaptic(pattern: 'light' | 'success' | 'warning'): void;
+}

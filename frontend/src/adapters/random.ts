@@ -1,0 +1,4 @@
+export interface RandomAdapter {
+  /** Returns a version 4 UUID from a cryptographically secure source. */
+  createUuid(): string;
+}
