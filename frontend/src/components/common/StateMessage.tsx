@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton, type ButtonAction } from './ActionButton';
+import { Announcement } from './Announcement';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { spacing, type Tone } from '../../theme';
+
+type StateKind = 'empty' | 'error' | 'offline' | 'permission';
+
+interface StateMessageProps {
+  /** Selects the tone and the default icon. */
+  kind?: StateKind;
+  icon?: IconName;
+  title: string;
+  /** Tells the user what to do next. */
+  message: string;
+  action?: ButtonAction;
+}
+
+const APPEARANCES: Record<StateKind, { icon: IconName; tone: Tone }> = {
+  empty: { icon: 'inbox', tone: 'primary' },
+  error: { icon: 'error-outline', tone: 'danger' },
+  offline: { icon: 'cloud-off', tone: 'warning' },
+  permission: { icon: 'lock', tone: 'warning' },
+};
+
+/** A centred empty, error, offline or permission state that fills the free space. */
+export function StateMessage({
+  kind = 'empty',
+  icon,
+  title,
+  message,
+  action,
+}: StateMessageProps): ReactElement {
+  const appearance = APPEARANCES[kind];
+  return (
+    <View style={styles.container}>
+      <Announcement message={title} />
+      <IconCircle icon={icon ?? appearance.icon} tone={appearance.tone} size={80} />
+      <View style={styles.text}>
+        <AppText variant="header" align="center">
+          {title}
+        </AppText>
+        <AppText tone="secondary" align="center">
+          {message}
+        </AppText>
+      </View>
+      {action && <ActionButton {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxl,
+  },
+  text: { alignSelf: 'stretch', gap: spacing.sm },
+  action: { minWidth: 180, maxWidth: '100%', paddingHorizontal: spacing.xxl },
+});

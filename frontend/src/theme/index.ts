@@ -1,0 +1,13 @@
+export { type AppTheme, useAppTheme } from './appTheme';
+export { darkColors, emergencyColors, lightColors } from './colors';
+export type { EmergencyStage, MapColors, ThemeColors, Tone } from './colors';
+export { useNavigationTheme } from './navigationTheme';
+export { radii, shadows, sizes, spacing } from './spacing';
+export { ThemeProvider } from './ThemeProvider';
+export {
+  fontAssets,
+  fontFamilies,
+  maxFontScales,
+  type TextVariant,
+  typography,
+} from './typography';
