@@ -1,0 +1,65 @@
+"""Assembles the server: HTTP routes, sockets, the event listener and the scheduler."""
+
+import asyncio
+from collections.abc import AsyncIterator, Sequence
+from contextlib import aclosing, asynccontextmanager
+from functools import partial
+from urllib.parse import urljoin
+
+import socketio
+from fastapi import FastAPI
+
+from safety_alert.clock import SystemClock
+from safety_alert.config import Settings, load_settings
+from safety_alert.jobs.scheduler import create_scheduler
+from safety_alert.logs import configure_logging
+from safety_alert.openapi import build_openapi_document
+from safety_alert.realtime.connections import register_socket_handlers
+from safety_alert.realtime.hub import SocketHub
+from safety_alert.realtime.listener import EventListener
+from safety_alert.realtime.presence import PresenceReporter
+from safety_alert.realtime.registry import SOCKET_ROUTERS
+from safety_alert.routers.http_app import create_http_app
+from safety_alert.runtime import Runtime
+
+
+def create_app(
+    runtime: Runtime, *, extra_origins: Sequence[str] = (), schedule_jobs: bool = True
+) -> FastAPI:
+    """Return the ASGI application. `extra_origins` may open sockets besides PUBLIC_BASE_URL."""
+    # Android sends the server's own origin, which differs from the Host behind a TLS proxy.
+    public_origin = urljoin(runtime.settings.public_base_url, "/").rstrip("/")
+    hub = SocketHub(runtime, [public_origin, *extra_origins])
+    presence = PresenceReporter(hub)
+    listener = EventListener(hub, [*SOCKET_ROUTERS, presence.router])
+    register_socket_handlers(hub, presence, SOCKET_ROUTERS)
+
+    @asynccontextmanager
+    async def run_background_tasks(_app: FastAPI) -> AsyncIterator[None]:
+        async with aclosing(runtime), asyncio.TaskGroup() as task_group:
+            tasks = [
+                task_group.create_task(listener.run_forever()),
+                task_group.create_task(presence.run_forever()),
+            ]
+            scheduler = create_scheduler(runtime)
+            scheduler.start(paused=not schedule_jobs)
+            yield
+            scheduler.shutdown(wait=False)
+            for task in tasks:
+                task.cancel()
+            for server in hub.servers.values():
+                await server.shutdown()
+
+    app = create_http_app(run_background_tasks)
+    app.openapi = build_openapi_document  # type: ignore[method-assign]
+    app.state.runtime = runtime
+    app.state.hub = hub
+    app.state.listener = listener
+    for audience, server in hub.servers.items():
+        app.add_middleware(partial(socketio.ASGIApp, server, socketio_path=audience.value))
+    return app
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    return create_app(Runtime(load_settings(Settings), SystemClock()))

@@ -1,0 +1,3 @@
+from safety_alert.realtime.router import SocketRouter
+
+router = SocketRouter()

@@ -1,0 +1,33 @@
+from safety_alert.routers.console import (
+    audit_events,
+    cap,
+    check_ins,
+    content,
+    deliveries,
+    notifications,
+    panics,
+    site,
+    threads,
+    timers,
+    tips,
+    users,
+    walks,
+    webhooks,
+)
+
+CONSOLE_ROUTERS = [
+    panics.router,
+    walks.router,
+    timers.router,
+    tips.router,
+    threads.router,
+    notifications.router,
+    check_ins.router,
+    cap.router,
+    site.router,
+    content.router,
+    users.router,
+    audit_events.router,
+    webhooks.router,
+    deliveries.router,
+]

@@ -1,0 +1,29 @@
+"""Payloads of outbox rows."""
+
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from safety_alert.schemas.base import ApiModel
+
+
+class PushData(ApiModel):
+    kind: Literal["alert", "chat", "panic", "walk", "tip", "timer"]
+    id: UUID
+    severity: str | None = None
+    sent_at: datetime | None = None
+    silent: bool | None = None
+    drill: bool | None = None
+
+
+class PushContent(ApiModel):
+    title: str
+    body: str
+    data: PushData
+    sound: Literal["alarm", "default", "none"]
+    """A recipient with an open panic always gets `none`."""
+
+
+class MailContent(ApiModel):
+    subject: str
+    body: str

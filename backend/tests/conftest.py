@@ -1,0 +1,7 @@
+pytest_plugins = [
+    "tests.support.database",
+    "tests.support.application",
+    "tests.support.callers",
+    "tests.support.sockets",
+    "tests.support.outbox",
+]
