@@ -25,7 +25,8 @@ export function ChipRow({ scrollable = false, ...viewProps }: ChipRowProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', columnGap: spacing.sm },
-  wrapping: { flexWrap: 'wrap' },
+  // The negative margin cancels the padding of the chips' touch targets.
+  wrapping: { flexWrap: 'wrap', marginVertical: -spacing.xs },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page },
   scrollContent: { paddingHorizontal: spacing.page },
 });

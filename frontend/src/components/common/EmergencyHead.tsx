@@ -43,5 +43,5 @@ export function EmergencyHead({ status, icon, title, message }: EmergencyHeadPro
 
 const styles = StyleSheet.create({
   head: { alignItems: 'center', gap: spacing.lg },
-  text: { alignSelf: 'stretch', gap: spacing.sm },
+  text: { width: '100%', maxWidth: 330, gap: spacing.sm },
 });

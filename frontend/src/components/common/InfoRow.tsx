@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
   // Trailing text wraps below a long title instead of narrowing it.

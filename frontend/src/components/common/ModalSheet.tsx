@@ -46,14 +46,21 @@ export function ModalSheet({
         style={styles.wrapper}
         contentContainerStyle={[styles.sheet, { backgroundColor: colors.card }]}
       >
-        <View role="dialog" aria-label={title} style={{ maxHeight, paddingBottom: insets.bottom }}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            {leading}
-            <AppText variant="header">{title}</AppText>
-            {children}
-          </ScrollView>
-          <ScreenFooter>{footer}</ScreenFooter>
-        </View>
+        {/* Unmounted before the fade-out, during which the caller's text may already be cleared. */}
+        {visible && (
+          <View
+            role="dialog"
+            aria-label={title}
+            style={{ maxHeight, paddingBottom: insets.bottom }}
+          >
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              {leading}
+              <AppText variant="header">{title}</AppText>
+              {children}
+            </ScrollView>
+            <ScreenFooter>{footer}</ScreenFooter>
+          </View>
+        )}
       </Modal>
     </Portal>
   );

@@ -1,13 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { usePulse } from './usePulse';
 import { radii, type Tone, useAppTheme } from '../../theme';
 
 interface PulsingHaloProps {
@@ -19,7 +14,6 @@ interface PulsingHaloProps {
   children: ReactNode;
 }
 
-const PULSE_PERIOD_MS = 1500;
 const CONTRACTED_SCALE = 0.93;
 
 /** Two rings that pulse around a round child; static with reduced motion. */
@@ -30,17 +24,9 @@ export function PulsingHalo({
   children,
 }: PulsingHaloProps): ReactElement {
   const backgroundColor = useAppTheme().colors.tones[tone].fill;
-  const isMotionReduced = useReducedMotion();
-  const scale = useSharedValue(1);
+  const scale = usePulse(CONTRACTED_SCALE);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const outerSize = size + 2 * spread;
-
-  useEffect(() => {
-    if (isMotionReduced) return;
-    scale.set(
-      withRepeat(withTiming(CONTRACTED_SCALE, { duration: PULSE_PERIOD_MS / 2 }), -1, true),
-    );
-  }, [isMotionReduced, scale]);
 
   return (
     <View style={[styles.container, { width: outerSize, height: outerSize }]}>

@@ -1,13 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { SurfaceCard } from './SurfaceCard';
+import { usePulse } from './usePulse';
 import { radii, spacing, useAppTheme } from '../../theme';
 
 interface SkeletonListProps {
@@ -16,16 +12,14 @@ interface SkeletonListProps {
   label?: string;
 }
 
+const MIN_OPACITY = 0.55;
+
 /** Placeholder cards that fade in and out while a list loads. */
 export function SkeletonList({ rowCount = 4, label = 'Loading' }: SkeletonListProps): ReactElement {
   const { colors } = useAppTheme();
-  const opacity = useSharedValue(1);
+  const opacity = usePulse(MIN_OPACITY);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const fill = { backgroundColor: colors.border };
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: 750 }), -1, true));
-  }, [opacity]);
 
   return (
     <Animated.View

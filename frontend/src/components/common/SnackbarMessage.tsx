@@ -33,7 +33,7 @@ export function SnackbarMessage({
         visible
         duration={Snackbar.DURATION_SHORT}
         onDismiss={onDismiss}
-        action={action}
+        action={action && { ...action, contentStyle: styles.action }}
         maxFontSizeMultiplier={maxFontScales.text}
         wrapperStyle={{ bottom: bottomOffset }}
         style={styles.snackbar}
@@ -45,5 +45,6 @@ export function SnackbarMessage({
 }
 
 const styles = StyleSheet.create({
+  action: { minHeight: sizes.touchTarget },
   snackbar: { marginHorizontal: spacing.page, borderRadius: radii.note },
 });
