@@ -78,7 +78,6 @@ function reportFrameAsViewport(): void {
     width: { configurable: true, get: () => document.body.clientWidth },
     height: { configurable: true, get: () => document.body.clientHeight },
   });
-  window.visualViewport?.dispatchEvent(new Event('resize'));
 }
 
 /** In a wide window, frames the app as a phone and shows its controls beside it. */
@@ -108,13 +107,14 @@ export function mountDevicePanel(
   }
 
   function updateVisibility(): void {
-    if (!wideWindow.matches) {
+    if (wideWindow.matches) {
+      document.documentElement.append(panel);
+      reportFrameAsViewport();
+      refreshSections();
+    } else {
       panel.remove();
-      return;
     }
-    document.documentElement.append(panel);
-    reportFrameAsViewport();
-    refreshSections();
+    window.visualViewport?.dispatchEvent(new Event('resize'));
   }
 
   wideWindow.addEventListener('change', updateVisibility);

@@ -12,7 +12,7 @@ html > body {
   border-radius: 32px; box-shadow: 0 0 0 8px light-dark(#111827, #273349);
 }
 #device-panel {
-  flex: 0 1 560px; max-height: calc(100vh - 24px); margin-right: 12px; overflow-y: auto;
+  flex: 0 1 620px; max-height: calc(100vh - 24px); margin-right: 12px; overflow-y: auto;
   display: grid; grid-template-columns: repeat(auto-fit, minmax(230px, 1fr)); gap: 12px;
   font: 13px/1.4 system-ui, sans-serif; color: light-dark(#111827, #F3F4F6);
   accent-color: #2D5AF0;
@@ -25,7 +25,7 @@ html > body {
   section { padding: 14px 16px; border-radius: 16px; background: light-dark(#FFFFFF, #172033); }
   label { display: flex; align-items: center; justify-content: space-between; min-height: 30px; }
   input[type='number'], select {
-    box-sizing: border-box; width: 108px; padding: 3px 6px; font: inherit;
+    box-sizing: border-box; width: 120px; padding: 3px 6px; font: inherit;
     border: 1px solid light-dark(#D1D5DB, #273349); border-radius: 8px;
   }
   output { font-weight: 600; }
