@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../../frontend/src/types/subscription';
 import type { Disk } from './disk';
+import type { Unsubscribe } from '../../frontend/src/types/subscription';
 
 export type FakePlatform = 'ios' | 'android';
 

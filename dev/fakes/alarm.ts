@@ -1,5 +1,5 @@
-import type { AlarmAdapter } from '../../frontend/src/adapters/alarm';
 import type { Fake } from './FakeProcess';
+import type { AlarmAdapter } from '../../frontend/src/adapters/alarm';
 
 export interface AlarmControls {
   isPlaying(): boolean;

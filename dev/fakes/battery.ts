@@ -1,6 +1,6 @@
-import type { BatteryAdapter } from '../../frontend/src/adapters/battery';
 import { createDurableValue, type Disk } from './disk';
 import type { Fake } from './FakeProcess';
+import type { BatteryAdapter } from '../../frontend/src/adapters/battery';
 
 export interface BatteryControls {
   getLevel(): number | null;

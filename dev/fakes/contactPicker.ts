@@ -1,8 +1,8 @@
+import type { Fake } from './FakeProcess';
 import type {
   ContactPickerAdapter,
   PickedContact,
 } from '../../frontend/src/adapters/contactPicker';
-import type { Fake } from './FakeProcess';
 
 type ContactPickerResult = PickedContact | 'cancelled' | 'denied';
 

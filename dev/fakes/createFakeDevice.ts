@@ -1,9 +1,8 @@
-import type { DeviceAdapters } from '../../frontend/src/adapters';
-import { createMemoryDisk, type Disk } from './disk';
-import { type FakePlatform, FakeProcess } from './FakeProcess';
 import { createFakeAlarm, type AlarmControls } from './alarm';
 import { createFakeBattery, type BatteryControls } from './battery';
 import { createFakeContactPicker, type ContactPickerControls } from './contactPicker';
+import { createMemoryDisk, type Disk } from './disk';
+import { type FakePlatform, FakeProcess } from './FakeProcess';
 import { createFakeFiles, type FileControls } from './files';
 import { createFakeHaptics, type HapticControls } from './haptics';
 import { createFakeLifecycle, type LifecycleControls } from './lifecycle';
@@ -21,6 +20,7 @@ import { createFakePush, type PushControls } from './push';
 import { createFakeSso, type SsoControls } from './sso';
 import { createFakeStorage, type StorageControls } from './storage';
 import { createFakeTorch, type TorchControls } from './torch';
+import type { DeviceAdapters } from '../../frontend/src/adapters';
 
 export interface FakeDeviceOptions {
   platform?: FakePlatform;

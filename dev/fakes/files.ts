@@ -1,6 +1,6 @@
-import type { FileAdapter } from '../../frontend/src/adapters/files';
 import { createDurableValue } from './disk';
 import type { Fake, FakeProcess } from './FakeProcess';
+import type { FileAdapter } from '../../frontend/src/adapters/files';
 
 export const JPEG_URI_PREFIX = 'data:image/jpeg;base64,';
 

@@ -1,5 +1,5 @@
-import type { HapticAdapter } from '../../frontend/src/adapters/haptics';
 import type { Fake } from './FakeProcess';
+import type { HapticAdapter } from '../../frontend/src/adapters/haptics';
 
 export interface HapticControls {
   getPlayedPatterns(): string[];

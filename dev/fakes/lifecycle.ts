@@ -1,5 +1,5 @@
-import type { LifecycleAdapter } from '../../frontend/src/adapters/lifecycle';
 import type { Fake, FakeProcess } from './FakeProcess';
+import type { LifecycleAdapter } from '../../frontend/src/adapters/lifecycle';
 
 export interface LifecycleControls {
   isForeground(): boolean;

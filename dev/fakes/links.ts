@@ -1,5 +1,5 @@
-import type { LinkAdapter } from '../../frontend/src/adapters/links';
 import type { Fake } from './FakeProcess';
+import type { LinkAdapter } from '../../frontend/src/adapters/links';
 
 export type OpenedLink =
   | { kind: 'dialer'; phone: string; extension: string | null }

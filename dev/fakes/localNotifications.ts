@@ -1,10 +1,10 @@
+import { createDurableValue } from './disk';
+import type { Fake, FakeProcess } from './FakeProcess';
 import type {
   EmergencySoundMode,
   LocalNotificationAdapter,
 } from '../../frontend/src/adapters/localNotifications';
 import type { PushMessage } from '../../frontend/src/adapters/push';
-import { createDurableValue } from './disk';
-import type { Fake, FakeProcess } from './FakeProcess';
 
 interface ScheduledNotification {
   identifier: string;

@@ -1,10 +1,10 @@
-import type { LocationAdapter, LocationAvailability } from '../../frontend/src/adapters/location';
-import type { Coordinates, LocationFix } from '../../frontend/src/types/geo';
-import type { Unsubscribe } from '../../frontend/src/types/subscription';
 import { createDurableValue } from './disk';
 import type { Fake, FakeProcess } from './FakeProcess';
 import type { LifecycleControls } from './lifecycle';
 import type { PermissionControls } from './permissions';
+import type { LocationAdapter, LocationAvailability } from '../../frontend/src/adapters/location';
+import type { Coordinates, LocationFix } from '../../frontend/src/types/geo';
+import type { Unsubscribe } from '../../frontend/src/types/subscription';
 
 /** The centre of the sample site. */
 export const DEFAULT_POSITION: Coordinates = { lat: 52.2053, lng: 0.1218 };

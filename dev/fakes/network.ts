@@ -1,5 +1,5 @@
-import type { NetworkAdapter } from '../../frontend/src/adapters/network';
 import type { Fake, FakeProcess } from './FakeProcess';
+import type { NetworkAdapter } from '../../frontend/src/adapters/network';
 
 export interface NetworkControls {
   /** Sets what NetInfo reports. Requests are unaffected, as when NetInfo is wrong. */

@@ -1,10 +1,10 @@
+import { createDurableValue, type Disk } from './disk';
+import type { Fake } from './FakeProcess';
 import type {
   PermissionAdapter,
   PermissionKind,
   PermissionState,
 } from '../../frontend/src/adapters/permissions';
-import { createDurableValue, type Disk } from './disk';
-import type { Fake } from './FakeProcess';
 
 export type PermissionStates = Partial<Record<PermissionKind, PermissionState>>;
 

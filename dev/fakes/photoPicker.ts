@@ -1,8 +1,8 @@
-import type { PhotoPickerAdapter } from '../../frontend/src/adapters/photoPicker';
 import type { Fake } from './FakeProcess';
 import { JPEG_URI_PREFIX } from './files';
 import type { PermissionControls } from './permissions';
 import samplePhotos from './samplePhotos.json';
+import type { PhotoPickerAdapter } from '../../frontend/src/adapters/photoPicker';
 
 type PickedPhoto = Awaited<ReturnType<PhotoPickerAdapter['pickPhotos']>>[number];
 

@@ -1,7 +1,7 @@
-import type { PushChannel, PushMessage } from '../../frontend/src/adapters/push';
 import { createDurableValue } from './disk';
 import type { Fake, FakeProcess } from './FakeProcess';
 import type { LifecycleControls } from './lifecycle';
+import type { PushChannel, PushMessage } from '../../frontend/src/adapters/push';
 
 export interface PushControls {
   getToken(): string;

@@ -1,5 +1,5 @@
-import type { SsoAdapter, SsoConfiguration, SsoResult } from '../../frontend/src/adapters/sso';
 import type { Fake } from './FakeProcess';
+import type { SsoAdapter, SsoConfiguration, SsoResult } from '../../frontend/src/adapters/sso';
 
 interface SsoRequest {
   configuration: SsoConfiguration;

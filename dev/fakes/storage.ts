@@ -1,6 +1,6 @@
-import type { KeyValueStorage } from '../../frontend/src/adapters/storage';
 import { createDurableValue } from './disk';
 import type { Fake, FakeProcess } from './FakeProcess';
+import type { KeyValueStorage } from '../../frontend/src/adapters/storage';
 
 export interface StorageControls {
   getEntries(): Record<string, string>;

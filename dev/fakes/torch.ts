@@ -1,8 +1,8 @@
 import { type ComponentType, useEffect } from 'react';
 
-import type { TorchProps } from '../../frontend/src/adapters/torch';
 import type { Fake } from './FakeProcess';
 import type { PermissionControls } from './permissions';
+import type { TorchProps } from '../../frontend/src/adapters/torch';
 
 export interface TorchControls {
   isOn(): boolean;

@@ -1,5 +1,5 @@
-import { fileAdapter } from '../../src/adapters/expo/files';
 import { contentByUri, limitMutations } from './memoryFileSystem';
+import { fileAdapter } from '../../src/adapters/expo/files';
 
 jest.mock('expo-file-system', () => jest.requireActual('./memoryFileSystem'));
 

@@ -1,5 +1,5 @@
-import type { LinkControls, OpenedLink } from '../../links';
 import { createElement, createSection, type Widget } from './elements';
+import type { LinkControls, OpenedLink } from '../../links';
 
 const URL_PATTERN = /(https?:\/\/\S*[^\s.,])/;
 

@@ -1,4 +1,3 @@
-import { DEFAULT_POSITION, type LocationControls } from '../../location';
 import {
   createButtonRow,
   createCheckbox,
@@ -7,6 +6,7 @@ import {
   createSelect,
   type Widget,
 } from './elements';
+import { DEFAULT_POSITION, type LocationControls } from '../../location';
 
 const METRES_PER_DEGREE = 111_195;
 const STEP_LENGTH_M = 5;

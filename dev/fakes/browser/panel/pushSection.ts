@@ -1,6 +1,6 @@
+import { createButtonRow, createSection, createSelect, type Widget } from './elements';
 import type { PushMessage } from '../../../../frontend/src/adapters/push';
 import type { PushControls } from '../../push';
-import { createButtonRow, createSection, createSelect, type Widget } from './elements';
 
 const SCRIPTED_ALERTS = {
   emergency: { title: 'Fire in the Warehouse', body: 'Leave by the nearest exit.' },
