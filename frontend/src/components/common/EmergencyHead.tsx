@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Announcement } from './Announcement';
-import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { StatusPill } from './StatusPill';
+import { StatusText } from './StatusText';
 import { spacing } from '../../theme';
 
 interface EmergencyHeadProps {
@@ -26,22 +25,13 @@ export function EmergencyHead({ status, icon, title, message }: EmergencyHeadPro
   const isIconVisible = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   return (
     <View style={styles.head}>
-      <Announcement message={title} />
       <StatusPill label={status} variant="translucent" />
       {isIconVisible && <IconCircle icon={icon} variant="translucent" size={88} />}
-      <View style={styles.text}>
-        <AppText variant="title" tone="onFill" align="center">
-          {title}
-        </AppText>
-        <AppText tone="onFill" align="center">
-          {message}
-        </AppText>
-      </View>
+      <StatusText title={title} message={message} inverse />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   head: { alignItems: 'center', gap: spacing.lg },
-  text: { width: '100%', maxWidth: 330, gap: spacing.sm },
 });

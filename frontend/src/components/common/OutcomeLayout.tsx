@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Announcement } from './Announcement';
-import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { ScreenLayout } from './ScreenLayout';
+import { StatusText } from './StatusText';
 import { SurfaceCard } from './SurfaceCard';
 import { radii, spacing, type Tone, useAppTheme } from '../../theme';
 
@@ -38,19 +37,11 @@ export function OutcomeLayout({
   const { colors } = useAppTheme();
   return (
     <ScreenLayout header={header} footer={footer} contentStyle={styles.content}>
-      <Announcement message={title} />
       <View style={[styles.ring, { backgroundColor: colors.tones[tone].tint }]}>
         <IconCircle icon={icon} tone={tone} variant="filled" size={88} />
       </View>
-      <View style={styles.text}>
-        <AppText variant="title" align="center">
-          {title}
-        </AppText>
-        <AppText tone="secondary" align="center">
-          {message}
-        </AppText>
-      </View>
-      {summary ? <SurfaceCard>{summary}</SurfaceCard> : null}
+      <StatusText title={title} message={message} />
+      {summary ? <SurfaceCard style={styles.summary}>{summary}</SurfaceCard> : null}
       {children}
     </ScreenLayout>
   );
@@ -58,6 +49,11 @@ export function OutcomeLayout({
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  ring: { alignSelf: 'center', padding: spacing.lg, borderRadius: radii.pill },
-  text: { gap: spacing.sm, paddingVertical: spacing.md },
+  ring: {
+    alignSelf: 'center',
+    marginBottom: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.pill,
+  },
+  summary: { marginTop: spacing.md },
 });

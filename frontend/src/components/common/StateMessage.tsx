@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, type ButtonAction } from './ActionButton';
-import { Announcement } from './Announcement';
-import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { StatusText } from './StatusText';
 import { spacing, type Tone } from '../../theme';
 
 type StateKind = 'empty' | 'error' | 'offline' | 'permission';
@@ -38,16 +37,8 @@ export function StateMessage({
   const appearance = APPEARANCES[kind];
   return (
     <View style={styles.container}>
-      <Announcement message={title} />
       <IconCircle icon={icon ?? appearance.icon} tone={appearance.tone} size={80} />
-      <View style={styles.text}>
-        <AppText variant="header" align="center">
-          {title}
-        </AppText>
-        <AppText tone="secondary" align="center">
-          {message}
-        </AppText>
-      </View>
+      <StatusText title={title} message={message} titleVariant="header" />
       {action && <ActionButton {...action} style={styles.action} />}
     </View>
   );
@@ -62,6 +53,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
   },
-  text: { alignSelf: 'stretch', gap: spacing.sm },
   action: { minWidth: 180, maxWidth: '100%', paddingHorizontal: spacing.xxl },
 });
