@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from safety_alert.models.base import Base, UserReference, UuidPrimaryKey
@@ -22,7 +22,7 @@ class DevicePlatform(StrEnum):
 
 class UserRow(Base):
     __tablename__ = "users"
-    __table_args__ = (UniqueConstraint("issuer", "org_user_id"),)
+    __table_args__ = (UniqueConstraint("issuer", "org_user_id"), Index(None, "created_at", "id"))
 
     id: Mapped[UuidPrimaryKey]
     issuer: Mapped[str]
@@ -45,7 +45,7 @@ class UserSessionRow(Base):
     user_id: Mapped[UserReference] = mapped_column(index=True)
     refresh_token_hash: Mapped[str] = mapped_column(unique=True)
     previous_token_hash: Mapped[str | None] = mapped_column(unique=True)
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class DeviceRow(Base):

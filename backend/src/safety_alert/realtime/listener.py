@@ -29,9 +29,14 @@ class EventListener:
         self._router_queues = [
             (router, asyncio.Queue[RecordEvent]()) for router in routers if router.relays
         ]
+        self._recovery_handlers = [
+            handler for router in routers for handler in router.recovery_handlers
+        ]
+        self._recovery_requested = asyncio.Event()
 
     async def run_forever(self) -> None:
         async with asyncio.TaskGroup() as tasks:
+            tasks.create_task(self._run_recovery_handlers())
             for socket_router, queue in self._router_queues:
                 tasks.create_task(self._relay_events(socket_router, queue))
             while True:
@@ -65,6 +70,19 @@ class EventListener:
                 logger.exception("relay failed for topic %s", event.topic)
                 await self._request_sync()
 
+    async def _run_recovery_handlers(self) -> None:
+        while True:
+            await self._recovery_requested.wait()
+            self._recovery_requested.clear()
+            try:
+                for handler in self._recovery_handlers:
+                    await handler(self._hub)
+            except Exception as error:
+                logger.warning("recovery handler failed: %s", error)
+                self._recovery_requested.set()
+                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
     async def _request_sync(self) -> None:
+        self._recovery_requested.set()
         for event in SYNC_EVENTS:
             await self._hub.broadcast_event(event, SyncRequired())

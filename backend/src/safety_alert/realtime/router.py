@@ -12,6 +12,7 @@ from safety_alert.services.events import RecordEvent
 from safety_alert.services.principals import Principal
 
 Relay = Callable[[SocketHub, RecordEvent], Awaitable[None]]
+RecoveryHandler = Callable[[SocketHub], Awaitable[None]]
 CommandHandler = Callable[[Transaction, Principal, PayloadT], Awaitable[ApiModel | None]]
 
 
@@ -32,6 +33,8 @@ class SocketRouter:
     events: list[SocketEvent[Any]] = field(default_factory=list)
     commands: list[SocketCommand] = field(default_factory=list)
     relays: dict[str, Relay] = field(default_factory=dict)
+    # Called after this process may have missed events, and again until they succeed.
+    recovery_handlers: list[RecoveryHandler] = field(default_factory=list)
 
     def declare_event(
         self, audience: Audience, name: str, schema: type[PayloadT]

@@ -1,9 +1,14 @@
+from collections.abc import Collection, Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.accounts import UserRow, UserSessionRow
+from safety_alert.repositories.pagination import RowPage, fetch_page
+from safety_alert.schemas.accounts import UserQuery
 
 
 async def find_user(session: AsyncSession, user_id: UUID) -> UserRow | None:
@@ -15,9 +20,60 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> UserRow:
     return await session.get_one(UserRow, user_id, with_for_update={"key_share": True})
 
 
+async def find_and_lock_user(session: AsyncSession, user_id: UUID) -> UserRow | None:
+    """Like `lock_user`, for a `user_id` that may not exist."""
+    return await session.get(UserRow, user_id, with_for_update={"key_share": True})
+
+
 async def find_active_user_by_session(session: AsyncSession, session_id: UUID) -> UserRow | None:
     return await session.scalar(
         select(UserRow)
         .join(UserSessionRow)
         .where(UserSessionRow.id == session_id, UserRow.deactivated_at.is_(None))
     )
+
+
+async def map_active_users_by_session(
+    session: AsyncSession, session_ids: Collection[UUID]
+) -> dict[UUID, UserRow]:
+    rows = await session.execute(
+        select(UserSessionRow.id, UserRow)
+        .join(UserRow)
+        .where(UserSessionRow.id.in_(session_ids), UserRow.deactivated_at.is_(None))
+    )
+    return {row.id: row.UserRow for row in rows}
+
+
+async def list_users_by_email(session: AsyncSession, email: str) -> Sequence[UserRow]:
+    return (await session.scalars(select(UserRow).where(UserRow.email == email.lower()))).all()
+
+
+async def list_users(session: AsyncSession, query: UserQuery) -> RowPage[UserRow]:
+    statement = select(UserRow)
+    if query.q:
+        statement = statement.where(
+            UserRow.display_name.icontains(query.q, autoescape=True)
+            | UserRow.email.contains(query.q.lower(), autoescape=True)
+        )
+    return await fetch_page(session, statement, (UserRow.created_at, UserRow.id), query)
+
+
+async def upsert_user(
+    session: AsyncSession,
+    *,
+    issuer: str,
+    org_user_id: str,
+    display_name: str,
+    email: str | None,
+    phone: str | None,
+    created_at: datetime,
+) -> UserRow:
+    """Insert the user, or update an existing user's profile. Either locks the row."""
+    profile = {"display_name": display_name, "email": email, "phone": phone}
+    rows = await session.scalars(
+        insert(UserRow)
+        .values(issuer=issuer, org_user_id=org_user_id, created_at=created_at, **profile)
+        .on_conflict_do_update(index_elements=["issuer", "org_user_id"], set_=profile)
+        .returning(UserRow)
+    )
+    return rows.one()

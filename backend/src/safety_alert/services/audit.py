@@ -5,7 +5,9 @@ from uuid import UUID
 from pydantic_core import to_jsonable_python
 
 from safety_alert.models.audit import AuditEventRow
+from safety_alert.repositories import audit_events
 from safety_alert.runtime import Transaction
+from safety_alert.schemas.accounts import AuditEventPage, AuditEventQuery
 from safety_alert.services.principals import Principal
 
 
@@ -15,6 +17,7 @@ class SystemActor(StrEnum):
     SCHEDULER = "scheduler"
     COMMAND_LINE = "command line"
     FRIEND = "friend"
+    IDENTITY_PROVIDER = "identity provider"
 
 
 Actor = Principal | SystemActor
@@ -38,3 +41,8 @@ def record_audit_event(
             details=to_jsonable_python(details or {}),
         )
     )
+
+
+async def list_audit_events(transaction: Transaction, query: AuditEventQuery) -> AuditEventPage:
+    page = await audit_events.list_audit_events(transaction.session, query)
+    return AuditEventPage.model_validate(page)

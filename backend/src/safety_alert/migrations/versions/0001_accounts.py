@@ -43,9 +43,22 @@ def upgrade() -> None:
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
     )
-    op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_events_action_at_id"), "audit_events", ["action", "at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_events_actor_id_at_id"),
+        "audit_events",
+        ["actor_id", "at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_audit_events_at_id"), "audit_events", ["at", "id"], unique=False)
-    op.create_index(op.f("ix_audit_events_target_id"), "audit_events", ["target_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_events_target_id_at_id"),
+        "audit_events",
+        ["target_id", "at", "id"],
+        unique=False,
+    )
     op.create_table(
         "dispatch_leases",
         sa.Column("process_id", sa.Uuid(), nullable=False),
@@ -67,6 +80,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("issuer", "org_user_id", name=op.f("uq_users_issuer_org_user_id")),
     )
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
     op.create_table(
         "user_sessions",
@@ -81,6 +95,9 @@ def upgrade() -> None:
             "previous_token_hash", name=op.f("uq_user_sessions_previous_token_hash")
         ),
         sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_user_sessions_refresh_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(

@@ -1,0 +1,49 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Select, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from safety_alert.models.accounts import UserSessionRow
+
+
+def _select_by_token(token_hash: str) -> Select[UserSessionRow]:
+    return select(UserSessionRow).where(
+        (UserSessionRow.refresh_token_hash == token_hash)
+        | (UserSessionRow.previous_token_hash == token_hash)
+    )
+
+
+async def find_session_by_token(session: AsyncSession, token_hash: str) -> UserSessionRow | None:
+    return await session.scalar(_select_by_token(token_hash))
+
+
+async def lock_session_by_token(session: AsyncSession, token_hash: str) -> UserSessionRow | None:
+    return await session.scalar(_select_by_token(token_hash).with_for_update())
+
+
+async def lock_session(session: AsyncSession, session_id: UUID) -> UserSessionRow | None:
+    return await session.get(UserSessionRow, session_id, with_for_update=True)
+
+
+async def delete_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.execute(delete(UserSessionRow).where(UserSessionRow.id == session_id))
+
+
+async def delete_user_sessions(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(delete(UserSessionRow).where(UserSessionRow.user_id == user_id))
+
+
+async def delete_expired_sessions(
+    session: AsyncSession, now: datetime, limit: int
+) -> Sequence[UUID]:
+    """Return the user id of each deleted session."""
+    expired_ids = (
+        select(UserSessionRow.id)
+        .where(UserSessionRow.expires_at <= now)
+        .limit(limit)
+        .with_for_update(skip_locked=True)
+    )
+    statement = delete(UserSessionRow).where(UserSessionRow.id.in_(expired_ids))
+    return (await session.scalars(statement.returning(UserSessionRow.user_id))).all()
