@@ -9,6 +9,10 @@ from safety_alert.logs import current_request_id
 from safety_alert.routers.error_handlers import BODY_TOO_LARGE_MESSAGE, render_error
 
 
+class _BodyLimitError(Exception):
+    """Not an ApplicationError: FastAPI's handlers consider that response already started."""
+
+
 class RequestContextMiddleware:
     """Assigns the request id, and renders the errors that bypass FastAPI's exception handlers."""
 
@@ -29,7 +33,7 @@ class RequestContextMiddleware:
             if message["type"] == "http.response.start":
                 headers = MutableHeaders(scope=message)
                 if _is_body_limit_response(message["status"], headers):
-                    raise PayloadTooLargeError(BODY_TOO_LARGE_MESSAGE)
+                    raise _BodyLimitError
                 headers["X-Request-Id"] = request_id
                 headers["X-Content-Type-Options"] = "nosniff"
                 headers.setdefault("Cache-Control", "no-store")
@@ -38,6 +42,9 @@ class RequestContextMiddleware:
 
         try:
             await self.app(scope, receive, send_with_request_id)
+        except _BodyLimitError:
+            error = PayloadTooLargeError(BODY_TOO_LARGE_MESSAGE)
+            await render_error(error)(scope, receive, send_with_request_id)
         except Exception as exception:
             if has_response_started:
                 raise
