@@ -27,3 +27,16 @@ class PushContent(ApiModel):
 class MailContent(ApiModel):
     subject: str
     body: str
+
+
+class MailPayload(ApiModel):
+    recipients: list[str]
+    content: MailContent
+
+
+class PushPayload(ApiModel):
+    user_id: UUID | None
+    """None addresses every user."""
+    tokens: list[str] | None = None
+    """None addresses every device of the addressed users."""
+    content: PushContent

@@ -1,64 +1,119 @@
 """Adds push, mail and webhook deliveries to the caller's transaction."""
 
-from collections.abc import Iterable
-from typing import Any
-from uuid import UUID
+import re
+from collections.abc import Iterable, Sequence
+from datetime import timedelta
+from enum import StrEnum
+from uuid import UUID, uuid4
 
 from pydantic_core import to_jsonable_python
 
+from safety_alert.batches import split_into_batches
 from safety_alert.models.deliveries import DeliveryChannel, DeliveryRow, WebhookEventType
 from safety_alert.repositories.site import get_site
 from safety_alert.repositories.webhooks import list_subscribed_webhook_ids
 from safety_alert.runtime import Transaction
 from safety_alert.schemas.base import ApiModel
-from safety_alert.schemas.outbox import MailContent, PushContent
+from safety_alert.schemas.outbox import MailContent, MailPayload, PushContent, PushPayload
+from safety_alert.services.events import publish_event
+
+DELIVERY_LIFETIMES = {
+    # A later push would sound the alarm for an emergency that may be over.
+    DeliveryChannel.PUSH: timedelta(minutes=30),
+    DeliveryChannel.MAIL: timedelta(hours=4),
+    DeliveryChannel.WEBHOOK: timedelta(hours=24),
+}
+# RFC 5321 requires a server to accept 100 recipients per message.
+MAIL_BATCH_SIZE = 50
+BATCHABLE_ADDRESS_PATTERN = re.compile(r"[\w+'-]+(\.[\w+'-]+)*@[\w-]+(\.[\w-]+)*", re.ASCII)
+
+
+class DeliveryTopic(StrEnum):
+    CHANGED = "delivery.changed"
 
 
 async def enqueue_webhooks(
     transaction: Transaction, event_type: WebhookEventType, data: ApiModel
 ) -> None:
     payload = {"type": event_type, "timestamp": transaction.now, "data": data}
-    for webhook_id in await list_subscribed_webhook_ids(transaction.session, event_type):
-        _add_delivery(transaction, DeliveryChannel.WEBHOOK, payload, webhook_id)
+    rows = [
+        _build_row(transaction, DeliveryChannel.WEBHOOK, event_type, payload, webhook_id)
+        for webhook_id in await list_subscribed_webhook_ids(transaction.session, event_type)
+    ]
+    await add_deliveries(transaction, rows)
 
 
 async def enqueue_mail(
     transaction: Transaction, recipients: Iterable[str], content: MailContent
 ) -> None:
-    if transaction.settings.smtp_url is not None:
-        for recipient in recipients:
-            _add_delivery(
-                transaction, DeliveryChannel.MAIL, {"recipients": [recipient], "content": content}
-            )
+    await _enqueue_mail_batches(transaction, "bulk", recipients, content)
 
 
 async def enqueue_on_call_mail(transaction: Transaction, content: MailContent) -> None:
     site = await get_site(transaction.session)
-    await enqueue_mail(transaction, site.on_call_emails, content)
+    await _enqueue_mail_batches(transaction, "onCall", site.on_call_emails, content)
 
 
 async def enqueue_user_push(transaction: Transaction, user_id: UUID, content: PushContent) -> None:
-    if transaction.settings.push_gateway_url is not None:
-        _add_delivery(transaction, DeliveryChannel.PUSH, {"userId": user_id, "content": content})
+    await _enqueue_push(transaction, PushPayload(user_id=user_id, content=content))
 
 
 async def enqueue_broadcast_push(transaction: Transaction, content: PushContent) -> None:
+    """Add one row whatever the number of devices. The worker divides it into batches."""
+    await _enqueue_push(transaction, PushPayload(user_id=None, content=content))
+
+
+async def add_deliveries(transaction: Transaction, rows: Sequence[DeliveryRow]) -> None:
+    if rows:
+        transaction.session.add_all(rows)
+        await publish_event(transaction, DeliveryTopic.CHANGED, rows[0].id)
+
+
+async def _enqueue_push(transaction: Transaction, payload: PushPayload) -> None:
     if transaction.settings.push_gateway_url is not None:
-        _add_delivery(transaction, DeliveryChannel.PUSH, {"userId": None, "content": content})
+        row = _build_row(transaction, DeliveryChannel.PUSH, payload.content.data.kind, payload)
+        await add_deliveries(transaction, [row])
 
 
-def _add_delivery(
+async def _enqueue_mail_batches(
+    transaction: Transaction, kind: str, recipients: Iterable[str], content: MailContent
+) -> None:
+    if transaction.settings.smtp_url is not None:
+        payloads = [
+            MailPayload(recipients=batch, content=content)
+            for batch in _batch_recipients(recipients)
+        ]
+        rows = [_build_row(transaction, DeliveryChannel.MAIL, kind, item) for item in payloads]
+        await add_deliveries(transaction, rows)
+
+
+def _batch_recipients(recipients: Iterable[str]) -> list[list[str]]:
+    """Isolate each non-ASCII or malformed address, because it can fail a whole message."""
+    batchable_addresses = []
+    single_address_batches = []
+    for address in dict.fromkeys(recipients):
+        if BATCHABLE_ADDRESS_PATTERN.fullmatch(address):
+            batchable_addresses.append(address)
+        else:
+            single_address_batches.append([address])
+    return split_into_batches(batchable_addresses, MAIL_BATCH_SIZE) + single_address_batches
+
+
+def _build_row(
     transaction: Transaction,
     channel: DeliveryChannel,
-    payload: dict[str, Any],
+    kind: str,
+    payload: object,
     webhook_id: UUID | None = None,
-) -> None:
-    transaction.session.add(
-        DeliveryRow(
-            channel=channel,
-            webhook_id=webhook_id,
-            payload=to_jsonable_python(payload),
-            next_attempt_at=transaction.now,
-            created_at=transaction.now,
-        )
+) -> DeliveryRow:
+    return DeliveryRow(
+        id=uuid4(),
+        channel=channel,
+        kind=str(kind),
+        concurrency_key=f"{channel}:{webhook_id or kind}",
+        webhook_id=webhook_id,
+        payload=to_jsonable_python(payload),
+        next_attempt_at=transaction.now,
+        expires_at=transaction.now + DELIVERY_LIFETIMES[channel],
+        created_at=transaction.now,
     )

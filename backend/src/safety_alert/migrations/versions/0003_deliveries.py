@@ -28,6 +28,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("concurrency_key", sa.Text(), nullable=False),
         sa.Column("webhook_id", sa.Uuid(), nullable=True),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
@@ -39,6 +41,8 @@ def upgrade() -> None:
         ),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_error", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -50,12 +54,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
     )
     op.create_index(
-        op.f("ix_deliveries_next_attempt_at"),
-        "deliveries",
-        ["next_attempt_at"],
-        unique=False,
-        postgresql_where="state = 'pending'",
+        op.f("ix_deliveries_created_at_id"), "deliveries", ["created_at", "id"], unique=False
     )
+    op.create_index(
+        op.f("ix_deliveries_state_created_at_id"),
+        "deliveries",
+        ["state", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_deliveries_webhook_id"), "deliveries", ["webhook_id"], unique=False)
 
 
 def downgrade() -> None:

@@ -1,0 +1,49 @@
+"""Resolves a push's recipients when it is sent, since devices and panics change while it waits."""
+
+from uuid import uuid4
+
+from safety_alert.batches import split_into_batches
+from safety_alert.integrations.push_messages import Notification, PushMessage, build_notifications
+from safety_alert.models.deliveries import DeliveryRow
+from safety_alert.repositories.push_recipients import list_all_device_tokens, list_push_recipients
+from safety_alert.runtime import Transaction
+from safety_alert.schemas.outbox import PushPayload
+from safety_alert.services.outbox import add_deliveries
+
+# Small enough for the gateway to finish a batch within the timeout of one attempt.
+BROADCAST_BATCH_SIZE = 2000
+
+
+def is_unsplit_broadcast(row: DeliveryRow) -> bool:
+    payload = PushPayload.model_validate(row.payload)
+    return payload.user_id is None and payload.tokens is None
+
+
+async def split_broadcast(transaction: Transaction, row: DeliveryRow) -> None:
+    """Replace `row` with one delivery per batch of device tokens."""
+    tokens = await list_all_device_tokens(transaction.session)
+    batch_rows = [
+        DeliveryRow(
+            id=uuid4(),
+            channel=row.channel,
+            kind=row.kind,
+            concurrency_key=row.concurrency_key,
+            payload={**row.payload, "tokens": batch},
+            next_attempt_at=row.next_attempt_at,
+            expires_at=row.expires_at,
+            created_at=row.created_at,
+        )
+        for batch in split_into_batches(tokens, BROADCAST_BATCH_SIZE)
+    ]
+    await transaction.session.delete(row)
+    await add_deliveries(transaction, batch_rows)
+
+
+async def load_notifications(transaction: Transaction, row: DeliveryRow) -> list[Notification]:
+    payload = PushPayload.model_validate(row.payload)
+    ttl_seconds = int((row.expires_at - row.next_attempt_at).total_seconds())
+    return build_notifications(
+        transaction.settings,
+        PushMessage(row.id, payload.content, ttl_seconds),
+        await list_push_recipients(transaction.session, payload),
+    )
