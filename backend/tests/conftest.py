@@ -4,4 +4,5 @@ pytest_plugins = [
     "tests.support.callers",
     "tests.support.sockets",
     "tests.support.outbox",
+    "tests.support.phone",
 ]

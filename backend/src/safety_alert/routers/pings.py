@@ -1,3 +1,18 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
-router = APIRouter()
+from safety_alert.routers.dependencies import RequestTransaction, UnthrottledEmployee
+from safety_alert.schemas.pings import PingBatchRequest, PingBatchResponse
+from safety_alert.services import pings
+
+router = APIRouter(tags=["pings"])
+
+
+@router.post("/pings", status_code=HTTPStatus.CREATED)
+async def create_pings(
+    transaction: RequestTransaction, employee: UnthrottledEmployee, request: PingBatchRequest
+) -> PingBatchResponse:
+    """Store fixes. For an ended parent the request succeeds, and `parentState` says so."""
+    parent_state = await pings.store_pings(transaction, employee.id, request)
+    return PingBatchResponse(parent_state=parent_state)

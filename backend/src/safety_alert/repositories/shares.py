@@ -1,0 +1,27 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from safety_alert.models.shares import ShareRow
+
+
+async def find_share(session: AsyncSession, share_id: UUID) -> ShareRow | None:
+    return await session.get(ShareRow, share_id)
+
+
+async def find_share_by_token(session: AsyncSession, token: str) -> ShareRow | None:
+    return await session.scalar(select(ShareRow).where(ShareRow.token == token))
+
+
+async def list_active_shares(
+    session: AsyncSession, user_id: UUID, now: datetime
+) -> Sequence[ShareRow]:
+    rows = await session.scalars(
+        select(ShareRow)
+        .where(ShareRow.user_id == user_id, ShareRow.expires_at > now, ~ShareRow.revoked)
+        .order_by(ShareRow.created_at.desc(), ShareRow.id)
+    )
+    return rows.all()

@@ -1,0 +1,56 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from safety_alert.models.walks import WalkRow
+from safety_alert.repositories.pagination import RowPage, fetch_page
+from safety_alert.schemas.panics import OpenFilterQuery
+
+EXPIRY_BATCH_SIZE = 200
+
+# Pings update the row without the ORM, so a loaded instance can be stale.
+_SELECT_WALKS = select(WalkRow).execution_options(populate_existing=True)
+_SELECT_OPEN_WALKS = _SELECT_WALKS.where(WalkRow.ended_at.is_(None))
+
+
+async def find_walk(session: AsyncSession, walk_id: UUID) -> WalkRow | None:
+    return await session.scalar(_SELECT_WALKS.where(WalkRow.id == walk_id))
+
+
+async def find_walk_by_token(session: AsyncSession, token: str) -> WalkRow | None:
+    return await session.scalar(_SELECT_WALKS.where(WalkRow.token == token))
+
+
+async def find_open_walk(session: AsyncSession, user_id: UUID, now: datetime) -> WalkRow | None:
+    return await session.scalar(
+        _SELECT_OPEN_WALKS.where(WalkRow.user_id == user_id, WalkRow.expires_at > now)
+    )
+
+
+async def lock_open_walk(session: AsyncSession, user_id: UUID) -> WalkRow | None:
+    """Also returns an overdue walk whose expiry has not been stored yet."""
+    return await session.scalar(
+        _SELECT_OPEN_WALKS.where(WalkRow.user_id == user_id).with_for_update(
+            of=WalkRow, key_share=True
+        )
+    )
+
+
+async def list_walks(
+    session: AsyncSession, query: OpenFilterQuery, now: datetime
+) -> RowPage[WalkRow]:
+    statement = _SELECT_OPEN_WALKS.where(WalkRow.expires_at > now) if query.open else _SELECT_WALKS
+    return await fetch_page(session, statement, (WalkRow.invited_at, WalkRow.id), query)
+
+
+async def claim_overdue_walks(session: AsyncSession, now: datetime) -> Sequence[WalkRow]:
+    rows = await session.scalars(
+        _SELECT_OPEN_WALKS.where(WalkRow.expires_at <= now)
+        .order_by(WalkRow.expires_at)
+        .limit(EXPIRY_BATCH_SIZE)
+        .with_for_update(of=WalkRow, key_share=True, skip_locked=True)
+    )
+    return rows.all()
