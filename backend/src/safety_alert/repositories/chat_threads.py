@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from safety_alert.models.chat import ChatThreadRow, ChatThreadState
+from safety_alert.repositories.pagination import RowPage, fetch_page
+from safety_alert.schemas.chat import ChatThreadQuery
+
+
+async def find_thread(session: AsyncSession, thread_id: UUID) -> ChatThreadRow | None:
+    return await session.get(ChatThreadRow, thread_id)
+
+
+async def find_open_thread(session: AsyncSession, user_id: UUID) -> ChatThreadRow | None:
+    return await session.scalar(
+        select(ChatThreadRow).where(
+            ChatThreadRow.user_id == user_id, ChatThreadRow.state == ChatThreadState.OPEN
+        )
+    )
+
+
+async def list_threads(session: AsyncSession, query: ChatThreadQuery) -> RowPage[ChatThreadRow]:
+    statement = select(ChatThreadRow)
+    if query.state is not None:
+        statement = statement.where(ChatThreadRow.state == query.state)
+    sort_columns = (ChatThreadRow.last_activity_at, ChatThreadRow.id)
+    return await fetch_page(session, statement, sort_columns, query)
