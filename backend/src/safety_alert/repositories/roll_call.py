@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator, Sequence
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import CTE, RowMapping, Text, cast, func, select, text, true
+from sqlalchemy import CTE, RowMapping, Select, Text, cast, func, select, text, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,7 +21,8 @@ async def resolve_person_id(session: AsyncSession, person_id: UUID) -> UUID | No
     if await session.scalar(_ACTIVE_USERS.where(UserRow.id == person_id)):
         return person_id
     roster = _build_matched_roster()
-    return await session.scalar(select(roster.c.person_id).where(roster.c.id == person_id))
+    statement: Select[UUID] = select(roster.c.person_id).where(roster.c.id == person_id)
+    return await session.scalar(statement)
 
 
 async def fetch_roll_call_json(

@@ -1,34 +1,28 @@
-from functools import lru_cache
-from http import HTTPStatus
+from functools import partial
 from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
-from safety_alert.routers.dependencies import CurrentRuntime, Employee, RequestTransaction
-from safety_alert.routers.etags import NOT_MODIFIED_RESPONSES
-from safety_alert.runtime import Runtime
+from safety_alert.routers.dependencies import Employee, RequestTransaction
+from safety_alert.routers.etags import NOT_MODIFIED_RESPONSES, build_cached_response
 from safety_alert.schemas.check_ins import CheckIn, CheckInList, CheckInRequest
 from safety_alert.schemas.notifications import Notification, NotificationList
 from safety_alert.services import check_ins, notifications
-from safety_alert.services.notification_feed import FeedCache, get_feed_revision
+from safety_alert.services.notification_feed import get_feed_revision, load_feed
 
 router = APIRouter(tags=["alerts"])
 
 
 @router.get("/notifications", response_model=NotificationList, responses=NOT_MODIFIED_RESPONSES)
 async def list_notifications(
-    request: Request, runtime: CurrentRuntime, transaction: RequestTransaction, _employee: Employee
+    request: Request, transaction: RequestTransaction, _employee: Employee
 ) -> Response:
     """Return the latest 500 alerts, newest first. The list is the same for every user."""
+    # Read before the rows, so that a cached body is never older than its revision.
     revision = await get_feed_revision(transaction)
-    if revision.hex in request.headers.get("If-None-Match", ""):
-        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=_build_feed_headers(revision))
-    feed = await _get_feed_cache(runtime).get_feed(transaction, revision)
-    body, headers = feed.body, _build_feed_headers(feed.revision)
-    if "gzip" in request.headers.get("Accept-Encoding", ""):
-        body = feed.gzip_body
-        headers["Content-Encoding"] = "gzip"
-    return Response(body, headers=headers, media_type="application/json")
+    return await build_cached_response(
+        request, "notifications", revision, partial(load_feed, transaction)
+    )
 
 
 @router.put("/notifications/{notification_id}/check-in")
@@ -54,18 +48,3 @@ async def get_notification(
 async def list_own_check_ins(transaction: RequestTransaction, employee: Employee) -> CheckInList:
     """Return the caller's latest 500 answers, newest first, one per alert."""
     return await check_ins.list_own_check_ins(transaction, employee)
-
-
-@lru_cache(maxsize=1)
-def _get_feed_cache(_runtime: Runtime) -> FeedCache:
-    """Keyed by the runtime, because the cache's lock belongs to that runtime's event loop."""
-    return FeedCache()
-
-
-def _build_feed_headers(revision: UUID) -> dict[str, str]:
-    # The ETag is weak because both encodings share it.
-    return {
-        "ETag": f'W/"{revision.hex}"',
-        "Cache-Control": "private, no-cache",
-        "Vary": "Accept-Encoding",
-    }
