@@ -14,7 +14,7 @@ export interface CameraTarget {
   positions: readonly Coordinates[];
 }
 
-/** The map fills its parent. Keep `sitePlan` and `points` referentially stable between fixes. */
+/** The map fills its parent. Memoise `sitePlan`, `points` and the callbacks between fixes. */
 export interface SiteMapProps {
   sitePlan?: SitePlan;
   points?: readonly MapPoint[];
