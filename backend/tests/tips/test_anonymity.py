@@ -3,6 +3,7 @@
 import logging
 from collections import defaultdict
 
+import httpx
 import psycopg
 import pytest
 from PIL import ExifTags, Image
@@ -19,6 +20,7 @@ from tests.tips.tip_requests import (
     post_question,
 )
 
+CLIENT_ADDRESS = "192.0.2.17"
 DEVICE_MODEL = "Pixel 9 Pro"
 DEVICE_TOKEN = "push-token-of-the-author"
 
@@ -53,19 +55,24 @@ async def identifiers(employee, database):
         employee.token,
         LOOKUP_TOKEN,
         DEVICE_MODEL,
-        "127.0.0.1",
+        CLIENT_ADDRESS,
     ]
 
 
 @pytest.fixture
-def run_conversation(employee, dispatcher, outbox):
+def run_conversation(app, employee, dispatcher, outbox):
+    transport = httpx.ASGITransport(app, client=(CLIENT_ADDRESS, 50000))
+    author = httpx.AsyncClient(
+        transport=transport, base_url=employee.base_url, headers=employee.headers
+    )
+
     async def run_conversation():
-        tip = await create_tip(employee, [encode_photo_with_metadata()] * 2, **ANONYMOUS)
+        tip = await create_tip(author, [encode_photo_with_metadata()] * 2, **ANONYMOUS)
         responses = [
             await post_question(dispatcher, tip),
-            await employee.post("/tips/lookup", json={"lookupToken": LOOKUP_TOKEN}),
-            await employee.get(tip["photoUrls"][0], headers={"X-Lookup-Token": LOOKUP_TOKEN}),
-            await post_answer(employee, tip, lookupToken=LOOKUP_TOKEN),
+            await author.post("/tips/lookup", json={"lookupToken": LOOKUP_TOKEN}),
+            await author.get(tip["photoUrls"][0], headers={"X-Lookup-Token": LOOKUP_TOKEN}),
+            await post_answer(author, tip, lookupToken=LOOKUP_TOKEN),
         ]
         assert all(response.is_success for response in responses)
 
