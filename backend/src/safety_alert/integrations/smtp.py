@@ -55,7 +55,7 @@ async def send_mail(
 def _build_message(
     settings: Settings, message_id: UUID, created_at: datetime, payload: MailPayload
 ) -> EmailMessage:
-    sender = _get_sender(settings)
+    sender = get_sender(settings)
     message = EmailMessage()
     message["From"] = sender
     # Recipients are named only in the envelope, so they do not see each other.
@@ -74,7 +74,7 @@ def _escape_header_text(text: str) -> str:
     return " ".join(text.split()).replace("=?", "= ?")
 
 
-def _get_sender(settings: Settings) -> Address:
+def get_sender(settings: Settings) -> Address:
     if settings.mail_from is not None:
         return Address(settings.mail_from.name, addr_spec=settings.mail_from.email)
     return Address("Safety Alert", "safety-alert", str(AnyUrl(settings.public_base_url).host))

@@ -60,3 +60,10 @@ def publish_attempts(app: Celery, attempts: Sequence[Attempt]) -> None:
                 connection=connection,
                 expires=MESSAGE_TTL_SECONDS,
             )
+
+
+def check_broker(settings: Settings) -> None:
+    """Raise unless the broker accepts a command. Blocks as `publish_attempts` does."""
+    app = create_celery_app(settings)
+    with app.connection_for_write() as connection:
+        app.amqp.queues[app.conf.task_default_queue].declare(channel=connection.default_channel)

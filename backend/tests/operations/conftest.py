@@ -1,0 +1,1 @@
+from tests.deliveries.fixtures import *  # noqa: F403
