@@ -13,6 +13,7 @@ from safety_alert.schemas.accounts import TokenPair
 from safety_alert.services.access_changes import publish_access_change
 from safety_alert.services.access_tokens import issue_access_token
 from safety_alert.services.secret_tokens import generate_token, hash_token
+from safety_alert.services.shares import revoke_user_shares
 
 SESSION_LIFETIME = timedelta(days=90)
 EXPIRY_BATCH_SIZE = 500
@@ -45,6 +46,7 @@ async def end_session(transaction: Transaction, refresh_token: str) -> None:
     # Deactivation locks the user before the sessions; the same order prevents a deadlock.
     await lock_user(transaction.session, row.user_id)
     await sessions.delete_session(transaction.session, row.id)
+    await revoke_user_shares(transaction, row.user_id)
     await publish_access_change(transaction, row.user_id)
 
 

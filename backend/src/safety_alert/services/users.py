@@ -10,6 +10,7 @@ from safety_alert.schemas.accounts import ConsoleUser, ConsoleUserPage, User, Us
 from safety_alert.services.access_changes import publish_access_change
 from safety_alert.services.audit import record_audit_event
 from safety_alert.services.principals import Principal, get_user_roles
+from safety_alert.services.shares import revoke_user_shares
 
 
 async def get_user(transaction: Transaction, user_id: UUID) -> User:
@@ -38,6 +39,7 @@ async def deactivate_user(
     if user.deactivated_at is None:
         user.deactivated_at = transaction.now
         await delete_user_sessions(transaction.session, user_id)
+        await revoke_user_shares(transaction, user_id)
         record_audit_event(transaction, administrator, "user.deactivated", user_id)
         await publish_access_change(transaction, user_id)
     return _build_console_user(user)
