@@ -6,6 +6,8 @@ from typing import NamedTuple
 import phonenumbers
 
 SHORT_CODE_PATTERN = re.compile(r"[0-9]{2,6}")
+SHORT_CODE_SEPARATOR_PATTERN = re.compile(r"[\s-]")
+SHORT_CODE_PAIR_PATTERN = re.compile(r"[1-9][0-9]{1,2}\s*(/|or)\s*[0-9]{2,3}")
 
 
 class DialableNumber(NamedTuple):
@@ -21,6 +23,7 @@ def parse_e164_number(text: str, region: str | None) -> DialableNumber:
         number = None
     if (
         number is None
+        or _is_misread(text, number)
         or phonenumbers.is_possible_number_with_reason(number)
         != phonenumbers.ValidationResult.IS_POSSIBLE
     ):
@@ -34,6 +37,14 @@ def parse_e164_number(text: str, region: str | None) -> DialableNumber:
 
 def parse_dialable_number(text: str, region: str | None) -> DialableNumber:
     """Like `parse_e164_number`, but a short code such as 911 stays unchanged."""
-    if SHORT_CODE_PATTERN.fullmatch(text):
-        return DialableNumber(text, extension=None)
+    short_code = SHORT_CODE_SEPARATOR_PATTERN.sub("", text)
+    if SHORT_CODE_PATTERN.fullmatch(short_code):
+        return DialableNumber(short_code, extension=None)
     return parse_e164_number(text, region)
+
+
+def _is_misread(text: str, number: phonenumbers.PhoneNumber) -> bool:
+    """The parser joins "110 / 112" into one number, and reads "999 police" as keypad digits."""
+    has_letters = any(character.isalpha() for character in text)
+    has_added_digits = str(number.national_number) not in phonenumbers.normalize_digits_only(text)
+    return (has_letters and has_added_digits) or bool(SHORT_CODE_PAIR_PATTERN.fullmatch(text))

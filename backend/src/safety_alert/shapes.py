@@ -1,5 +1,5 @@
 from shapely import LineString
-from shapely.geometry.base import BaseGeometry
+from shapely.geometry.base import BaseGeometry, BaseMultipartGeometry
 
 # About 1 cm.
 COORDINATE_DECIMAL_COUNT = 7
@@ -14,3 +14,10 @@ def find_interior_position(geometry: BaseGeometry) -> tuple[float, float]:
     else:
         point = geometry.representative_point()
     return round(point.x, COORDINATE_DECIMAL_COUNT), round(point.y, COORDINATE_DECIMAL_COUNT)
+
+
+def split_geometry(geometry: BaseGeometry) -> list[BaseGeometry]:
+    """Return the points, lines and polygons that make up `geometry`."""
+    if isinstance(geometry, BaseMultipartGeometry):
+        return [part for member in geometry.geoms for part in split_geometry(member)]
+    return [] if geometry.is_empty else [geometry]

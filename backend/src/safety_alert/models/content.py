@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from safety_alert.models.base import Base, UuidPrimaryKey
@@ -64,7 +64,7 @@ class ContentRow(Base):
     __abstract__ = True
 
     id: Mapped[UuidPrimaryKey] = mapped_column(sort_order=-1)
-    # Stem of the file that last imported the record. None for a record created in the console.
+    # Path of the file that last imported the record. None for a record created in the console.
     source: Mapped[str | None]
 
 
@@ -142,10 +142,15 @@ class RosterEntryRow(ContentRow):
     """An employee from the organisation's own list, who may never have signed in."""
 
     __tablename__ = "roster_entries"
+    # Deferred, so that one import can move an address from one person to another.
+    __table_args__ = (
+        UniqueConstraint("email", deferrable=True, initially="DEFERRED"),
+        UniqueConstraint("org_user_id", deferrable=True, initially="DEFERRED"),
+    )
 
     display_name: Mapped[str]
     # Stored in lower case. An entry is the same person as a user with this email or org_user_id.
-    email: Mapped[str | None] = mapped_column(unique=True)
-    org_user_id: Mapped[str | None] = mapped_column(unique=True)
+    email: Mapped[str | None]
+    org_user_id: Mapped[str | None]
     phone: Mapped[str | None]
     department: Mapped[str | None]

@@ -3,7 +3,7 @@ from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import Uuid, any_, delete, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, undefer
 
@@ -18,6 +18,8 @@ from safety_alert.models.content import (
     ResourceRow,
     RosterEntryRow,
 )
+from safety_alert.repositories.pagination import RowPage
+from safety_alert.schemas.content import RosterQuery
 
 RowT = TypeVar("RowT", bound=ContentRow)
 
@@ -52,12 +54,15 @@ async def find_row(session: AsyncSession, row_class: type[RowT], **columns: obje
     return await session.scalar(select(row_class).filter_by(**columns).limit(1))
 
 
-async def insert_rows(
-    session: AsyncSession, row_class: type[ContentRow], rows: Sequence[dict[str, Any]]
-) -> None:
-    if rows:
-        # Without render_nulls, each change in the set of null columns starts a new batch.
-        await session.execute(insert(row_class).execution_options(render_nulls=True), rows)
+async def list_roster_entries(session: AsyncSession, query: RosterQuery) -> RowPage[RosterEntryRow]:
+    """Page by id, because an entry has no time to sort by."""
+    statement = select(RosterEntryRow).order_by(RosterEntryRow.id).limit(query.limit + 1)
+    if query.cursor is not None:
+        statement = statement.where(RosterEntryRow.id >= query.cursor)
+    if query.email is not None:
+        statement = statement.filter_by(email=query.email.lower())
+    rows = (await session.scalars(statement)).all()
+    return RowPage(rows[: query.limit], str(rows[-1].id) if len(rows) > query.limit else None)
 
 
 async def delete_rows(

@@ -7,8 +7,11 @@ from pydantic import AfterValidator, EmailStr, Field, HttpUrl, model_validator
 
 from safety_alert.models.content import ContactKind, MapPointCategory, ResourceKind
 from safety_alert.schemas.base import (
+    DEFAULT_PAGE_SIZE,
+    MAX_PAGE_SIZE,
     ApiModel,
     ItemList,
+    ItemPage,
     Latitude,
     Longitude,
     ShortText,
@@ -114,8 +117,14 @@ class RosterEntry(ApiModel):
     department: str | None
 
 
-class RosterEntryList(ItemList[RosterEntry]):
+class RosterEntryPage(ItemPage[RosterEntry]):
     pass
+
+
+class RosterQuery(ApiModel):
+    cursor: UUID | None = None
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+    email: ShortText | None = None
 
 
 class RosterEntryInput(ApiModel):

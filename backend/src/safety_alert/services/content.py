@@ -17,6 +17,8 @@ from safety_alert.schemas.content import (
     EmergencyContactList,
     MapPointList,
     ResourceList,
+    RosterEntryPage,
+    RosterQuery,
 )
 from safety_alert.schemas.plans import PlanDocumentList
 from safety_alert.search_text import split_search_words
@@ -46,6 +48,12 @@ async def list_plans(transaction: Transaction) -> PlanDocumentList:
 async def list_resources(transaction: Transaction) -> ResourceList:
     rows = await repository.list_rows(transaction.session, ResourceRow)
     return ResourceList.model_validate({"items": rows})
+
+
+async def list_roster_entries(transaction: Transaction, query: RosterQuery) -> RosterEntryPage:
+    return RosterEntryPage.model_validate(
+        await repository.list_roster_entries(transaction.session, query)
+    )
 
 
 async def search_places(transaction: Transaction, query: str) -> MapPointList:

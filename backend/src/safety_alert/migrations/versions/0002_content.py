@@ -109,8 +109,15 @@ def upgrade() -> None:
         sa.Column("department", sa.Text(), nullable=True),
         sa.Column("source", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_roster_entries")),
-        sa.UniqueConstraint("email", name=op.f("uq_roster_entries_email")),
-        sa.UniqueConstraint("org_user_id", name=op.f("uq_roster_entries_org_user_id")),
+        sa.UniqueConstraint(
+            "email", deferrable=True, initially="DEFERRED", name=op.f("uq_roster_entries_email")
+        ),
+        sa.UniqueConstraint(
+            "org_user_id",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_roster_entries_org_user_id"),
+        ),
     )
     op.create_table(
         "site",
