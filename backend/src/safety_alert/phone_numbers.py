@@ -21,12 +21,7 @@ def parse_e164_number(text: str, region: str | None) -> DialableNumber:
         number = phonenumbers.parse(text, region)
     except phonenumbers.NumberParseException:
         number = None
-    if (
-        number is None
-        or _is_misread(text, number)
-        or phonenumbers.is_possible_number_with_reason(number)
-        != phonenumbers.ValidationResult.IS_POSSIBLE
-    ):
+    if number is None or not _is_complete(number) or _is_misread(text, number):
         national_form = f"a national number of {region}" if region else "set the site's phoneRegion"
         raise ValueError(
             f"must be a complete phone number: use +<country code>, or {national_form}"
@@ -41,6 +36,20 @@ def parse_dialable_number(text: str, region: str | None) -> DialableNumber:
     if SHORT_CODE_PATTERN.fullmatch(short_code):
         return DialableNumber(short_code, extension=None)
     return parse_e164_number(text, region)
+
+
+def _is_complete(number: phonenumbers.PhoneNumber) -> bool:
+    """A number in a range that the library does not list needs a subscriber number's length."""
+    length_result = phonenumbers.is_possible_number_for_type_with_reason(
+        number, phonenumbers.PhoneNumberType.FIXED_LINE_OR_MOBILE
+    )
+    # The parser leaves the trunk prefix 0 on a number that is too short without it.
+    if (
+        length_result == phonenumbers.ValidationResult.IS_POSSIBLE
+        and not number.italian_leading_zero
+    ):
+        return True
+    return phonenumbers.is_valid_number(number)
 
 
 def _is_misread(text: str, number: phonenumbers.PhoneNumber) -> bool:
