@@ -1,0 +1,137 @@
+.message-layout {
+  display: flex;
+  flex-direction: column;
+  max-width: 30rem;
+  min-height: 100dvh;
+  margin: 0 auto;
+  padding: 20px 20px max(16px, env(safe-area-inset-bottom));
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  margin-bottom: 24px;
+  font-weight: 700;
+}
+
+.message {
+  margin: auto 0;
+  text-align: center;
+}
+
+.message :is(h1, h2) {
+  font-size: 1.625rem;
+  font-weight: 800;
+  letter-spacing: -0.02em;
+  line-height: 1.2;
+  text-wrap: balance;
+}
+
+.message-text {
+  margin-top: 12px;
+  color: var(--text-secondary);
+}
+
+dialog {
+  width: min(100% - 32px, 26rem);
+  max-width: none;
+  padding: 28px 20px 12px;
+  border: 1px solid var(--border);
+  border-radius: 32px;
+  background: var(--card);
+  color: inherit;
+}
+
+dialog::backdrop {
+  background: rgb(11 17 32 / 65%);
+}
+
+/* The cards lie over the map, and #map-viewport is the part of the map that they leave visible. */
+.map-layout {
+  position: relative;
+  z-index: 1;
+  display: grid;
+  grid-template: 'summary' auto 'viewport' minmax(120px, 1fr) 'sheet' auto / minmax(0, 1fr);
+  min-height: 100dvh;
+  pointer-events: none;
+}
+
+#map-viewport {
+  display: flex;
+  grid-area: viewport;
+  align-items: end;
+  justify-content: end;
+  gap: 8px;
+  padding: 12px 16px;
+}
+
+.summary,
+.sheet {
+  border: 1px solid var(--border);
+  background: var(--card);
+  box-shadow: var(--shadow);
+  pointer-events: auto;
+}
+
+.summary {
+  grid-area: summary;
+  margin: 16px 16px 0;
+  padding: 16px;
+  border-radius: 24px;
+}
+
+.summary-title {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+.summary h1 {
+  font-size: 1rem;
+  font-weight: 600;
+  line-height: 1.3;
+}
+
+.sheet {
+  grid-area: sheet;
+  padding: 20px 20px max(12px, env(safe-area-inset-bottom));
+  border-width: 1px 0 0;
+  border-radius: 32px 32px 0 0;
+  text-align: center;
+}
+
+#position-quality {
+  margin-top: 8px;
+}
+
+@media (min-width: 40rem) {
+  .message-layout {
+    min-height: 0;
+    margin: 12vh auto 32px;
+    padding: 28px 32px 20px;
+    border: 1px solid var(--border);
+    border-radius: 32px;
+    background: var(--card);
+    box-shadow: var(--shadow);
+  }
+
+  .message-layout .message {
+    margin: 16px 0;
+  }
+
+  .map-layout {
+    grid-template: 'summary viewport' auto 'sheet viewport' auto '. viewport' 1fr / 25rem 1fr;
+    gap: 12px;
+    padding: 24px 8px 12px max(24px, env(safe-area-inset-left));
+  }
+
+  .summary {
+    margin: 0;
+  }
+
+  .sheet {
+    border-width: 1px;
+    border-radius: 24px;
+  }
+}
