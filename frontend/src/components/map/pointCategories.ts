@@ -2,6 +2,8 @@ import type { Tone } from '../../theme';
 import type { MapPoint, MapPointCategory } from '../../types/generated';
 import type { IconName } from '../common';
 
+export type CategoryFilter = MapPointCategory | 'all';
+
 interface CategoryAppearance {
   label: string;
   filterLabel: string;

@@ -53,9 +53,12 @@ export function useMapCamera(
     !isCameraFitted(state.camera, positions, viewport);
   if (state.targetId !== targetId || hasTargetMoved) setState(fittedState);
 
-  const moveCamera = useCallback((source: CameraSource, update: (camera: Camera) => Camera) => {
-    setState((current) => ({ ...current, source, camera: update(current.camera) }));
-  }, []);
+  const moveCamera = useCallback(
+    (source: CameraSource, update: (camera: Camera) => Camera) => {
+      setState((current) => ({ ...current, source, camera: update(current.camera) }));
+    },
+    [setState],
+  );
 
   return {
     camera: state.camera,
@@ -76,7 +79,7 @@ export function useMapCamera(
     // Clearing `targetId` makes the next render fit the target as if it were new.
     followTarget: useCallback(
       () => setState((current) => ({ ...current, targetId: undefined })),
-      [],
+      [setState],
     ),
   };
 }
