@@ -11,6 +11,7 @@ from fastapi import FastAPI
 
 from safety_alert.clock import SystemClock
 from safety_alert.config import Settings, load_settings
+from safety_alert.jobs.delivery_publisher import DeliveryPublisher
 from safety_alert.jobs.scheduler import create_scheduler
 from safety_alert.logs import configure_logging
 from safety_alert.openapi import build_openapi_document
@@ -19,8 +20,10 @@ from safety_alert.realtime.hub import SocketHub
 from safety_alert.realtime.listener import EventListener
 from safety_alert.realtime.presence import PresenceReporter
 from safety_alert.realtime.registry import SOCKET_ROUTERS
+from safety_alert.realtime.router import SocketRouter
 from safety_alert.routers.http_app import create_http_app
 from safety_alert.runtime import Runtime
+from safety_alert.services.outbox import DeliveryTopic
 
 
 def create_app(
@@ -31,7 +34,9 @@ def create_app(
     public_origin = urljoin(runtime.settings.public_base_url, "/").rstrip("/")
     hub = SocketHub(runtime, [public_origin, *extra_origins])
     presence = PresenceReporter(hub)
-    listener = EventListener(hub, [*SOCKET_ROUTERS, presence.router])
+    publisher = DeliveryPublisher(runtime)
+    delivery_router = SocketRouter(relays={DeliveryTopic.CHANGED: publisher.relay_change})
+    listener = EventListener(hub, [*SOCKET_ROUTERS, presence.router, delivery_router])
     register_socket_handlers(hub, presence, SOCKET_ROUTERS)
 
     @asynccontextmanager
@@ -41,6 +46,8 @@ def create_app(
                 task_group.create_task(listener.run_forever()),
                 task_group.create_task(presence.run_forever()),
             ]
+            if schedule_jobs:
+                tasks.append(task_group.create_task(publisher.run_forever()))
             scheduler = create_scheduler(runtime)
             scheduler.start(paused=not schedule_jobs)
             yield

@@ -28,8 +28,8 @@ async def run_publisher(runtime):
 
 @pytest.fixture
 async def worker(environment):
-    executable = Path(sys.executable).with_name("safety-alert")
-    process = await asyncio.create_subprocess_exec(executable, "worker")
+    script_path = Path(sys.executable).with_name("safety-alert")
+    process = await asyncio.create_subprocess_exec(sys.executable, script_path, "worker")
     yield process
     process.kill()
     await process.wait()
