@@ -50,6 +50,18 @@ async def test_photo_is_stored_upright(employee):
     assert image.size == (48, 64)
 
 
+async def test_malformed_exif_tag_does_not_refuse_the_photo(employee):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "not a number"
+    # Relabels the text as a tag whose value must be rational.
+    photo = encode_image((64, 48), exif=exif).replace(
+        ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.YResolution.to_bytes(2), 1
+    )
+
+    assert (await upload_and_download(employee, photo)).size == (48, 64)
+
+
 async def test_large_photo_is_scaled_down(employee):
     assert (await upload_and_download(employee, encode_image((5120, 1000)))).size == (2560, 500)
 

@@ -47,9 +47,11 @@ def _encode_pixels(upload: BinaryIO) -> bytes:
         if original.width * original.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         original.thumbnail(MAX_STORED_SIZE, reducing_gap=1)
+        # getexif caches the orientation. With `info` cleared, the encoder copies no comment, and
+        # exif_transpose does not rewrite the other tags, which fails on a malformed one.
+        original.getexif()
+        original.info.clear()
         image = ImageOps.exif_transpose(original).convert("RGB")
-    # The encoder would copy the comment from `info`.
-    image.info.clear()
     output = BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
