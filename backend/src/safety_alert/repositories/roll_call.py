@@ -1,10 +1,12 @@
 """Joins active users, the roster and check-ins into one row per person."""
 
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import AsyncIterator, Iterable, Sequence
+from functools import cache
 from itertools import chain
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, RowMapping, Select, Text, cast, func, select, text, true
+from sqlalchemy import CTE, Select, Text, bindparam, cast, func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -29,29 +31,21 @@ async def fetch_roll_call_json(
     session: AsyncSession, notification_id: UUID, status: RollCallStatus | None
 ) -> str:
     """Return a serialised `RollCall`. Building its items in Python would stall the event loop."""
-    people = _build_roll_call(notification_id)
-    counts = chain.from_iterable(
-        (str(name), func.count().filter(people.c.status == str(name)))
-        for name in (*CheckInStatus, NO_RESPONSE)
-    )
-    items = func.json_agg(aggregate_order_by(people.table_valued(), people.c.displayName)).filter(
-        true() if status is None else people.c.status == str(status)
-    )
-    document = func.json_build_object(
-        "counts", func.json_build_object(*counts), "items", func.coalesce(items, text("'[]'"))
-    )
     await _configure_planner(session)
-    return (await session.scalars(select(cast(document, Text)).select_from(people))).one()
+    parameters = {"notification_id": notification_id}
+    counts, items = (await session.execute(_build_json_statement(status), parameters)).one()
+    return f'{{"counts":{counts},"items":{items or "[]"}}}'
 
 
 async def stream_roll_call(
-    session: AsyncSession, notification_id: UUID, batch_size: int
-) -> AsyncIterator[Sequence[RowMapping]]:
-    """Yield batches of rows, sorted by name and keyed by the JSON names of `RollCallItem`."""
-    people = _build_roll_call(notification_id)
+    session: AsyncSession, notification_id: UUID, fields: Iterable[str], batch_size: int
+) -> AsyncIterator[Sequence[Sequence[Any]]]:
+    """Yield batches of rows, sorted by name. `fields` are JSON names of `RollCallItem`."""
+    people = _build_roll_call()
+    statement = select(*(people.c[field] for field in fields)).order_by(people.c.displayName)
     await _configure_planner(session)
-    result = await session.stream(select(people).order_by(people.c.displayName))
-    async for batch in result.mappings().partitions(batch_size):
+    result = await session.stream(statement, {"notification_id": notification_id})
+    async for batch in result.partitions(batch_size):
         yield batch
 
 
@@ -67,6 +61,20 @@ async def _configure_planner(session: AsyncSession) -> None:
     )
 
 
+@cache
+def _build_json_statement(status: RollCallStatus | None) -> Select[str, str]:
+    people = _build_roll_call()
+    counts = chain.from_iterable(
+        (str(name), func.count().filter(people.c.status == str(name)))
+        for name in (*CheckInStatus, NO_RESPONSE)
+    )
+    items = func.json_agg(aggregate_order_by(people.table_valued(), people.c.displayName)).filter(
+        true() if status is None else people.c.status == str(status)
+    )
+    return select(cast(func.json_build_object(*counts), Text), cast(items, Text))
+
+
+@cache
 def _build_matched_roster() -> CTE:
     """Return the roster with `person_id`: the matching active user's id, else the entry's own."""
     id_match, email_match = _ACTIVE_USERS.subquery(), _ACTIVE_USERS.subquery()
@@ -76,13 +84,11 @@ def _build_matched_roster() -> CTE:
         .select_from(RosterEntryRow)
         .outerjoin(id_match, id_match.c.org_user_id == RosterEntryRow.org_user_id)
         .outerjoin(email_match, email_match.c.email == RosterEntryRow.email)
-        .ext(distinct_on(RosterEntryRow.id))
-        .order_by(RosterEntryRow.id, person_id)
         .cte("matched_roster")
     )
 
 
-def _build_answers(notification_id: UUID, roster: CTE) -> CTE:
+def _build_answers(roster: CTE) -> CTE:
     """Return one answer per person. One stored for the user replaces one for the roster entry."""
     person_id = func.coalesce(roster.c.person_id, CheckInRow.person_id)
     return (
@@ -93,19 +99,21 @@ def _build_answers(notification_id: UUID, roster: CTE) -> CTE:
             CheckInRow.recorded_by,
         )
         .outerjoin_from(CheckInRow, roster, roster.c.id == CheckInRow.person_id)
-        .where(CheckInRow.notification_id == notification_id)
+        .where(CheckInRow.notification_id == bindparam("notification_id"))
         .ext(distinct_on(person_id))
         .order_by(person_id, roster.c.id.is_not(None), CheckInRow.answered_at.desc())
         .cte("answers")
     )
 
 
-def _build_roll_call(notification_id: UUID) -> CTE:
+@cache
+def _build_roll_call() -> CTE:
+    """Return one `RollCallItem` per person, for the bound parameter `notification_id`."""
     users = _ACTIVE_USERS.subquery()
     roster = _build_matched_roster()
     # One user can match two entries: one by email and one by org_user_id.
     entries = select(roster).ext(distinct_on(roster.c.person_id)).subquery()
-    answers = _build_answers(notification_id, roster)
+    answers = _build_answers(roster)
     person_id = func.coalesce(users.c.id, entries.c.person_id)
     return (
         select(

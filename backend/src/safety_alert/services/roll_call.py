@@ -39,8 +39,11 @@ async def export_roll_call_csv(
     # Unquoted, a semicolon in a name would start a new cell in some spreadsheet locales.
     writer = csv.writer(output, quoting=csv.QUOTE_ALL)
     writer.writerow(CSV_HEADERS_BY_FIELD.values())
-    async for rows in stream_roll_call(transaction.session, notification.id, EXPORT_BATCH_SIZE):
-        writer.writerows([_format_cell(row[name]) for name in CSV_HEADERS_BY_FIELD] for row in rows)
+    batches = stream_roll_call(
+        transaction.session, notification.id, CSV_HEADERS_BY_FIELD, EXPORT_BATCH_SIZE
+    )
+    async for rows in batches:
+        writer.writerows(map(_format_cell, row) for row in rows)
     record_audit_event(transaction, dispatcher, "checkin.exported", notification.id)
     # Excel reads UTF-8 only after a byte-order mark.
     return output.getvalue().encode("utf-8-sig")
