@@ -6,24 +6,47 @@ from itertools import chain
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, Select, Text, bindparam, cast, func, select, true
-from sqlalchemy.dialects.postgresql import aggregate_order_by, distinct_on
+from sqlalchemy import (
+    CTE,
+    Case,
+    Select,
+    Subquery,
+    Text,
+    bindparam,
+    case,
+    cast,
+    exists,
+    false,
+    func,
+    null,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from safety_alert.models.accounts import UserRow
 from safety_alert.models.check_ins import CheckInRow, CheckInStatus
 from safety_alert.models.content import RosterEntryRow
 from safety_alert.schemas.check_ins import NO_RESPONSE, RollCallStatus
 
-_ACTIVE_USERS = select(UserRow).where(UserRow.deactivated_at.is_(None))
+_IS_ACTIVE = UserRow.deactivated_at.is_(None)
+_HAS_SAME_ORG_USER_ID = UserRow.org_user_id == RosterEntryRow.org_user_id
+_HAS_SAME_EMAIL = UserRow.email == RosterEntryRow.email
 
 
 async def resolve_person_id(session: AsyncSession, person_id: UUID) -> UUID | None:
     """Return the id under which a user or roster entry appears in a roll call, if it does."""
-    if await session.scalar(_ACTIVE_USERS.where(UserRow.id == person_id)):
+    if await session.scalar(select(UserRow.id).where(UserRow.id == person_id, _IS_ACTIVE)):
         return person_id
-    roster = _build_matched_roster()
-    statement: Select[UUID] = select(roster.c.person_id).where(roster.c.id == person_id)
+    statement: Select[UUID] = (
+        select(func.coalesce(UserRow.id, RosterEntryRow.id))
+        .outerjoin_from(
+            RosterEntryRow, UserRow, _IS_ACTIVE & (_HAS_SAME_ORG_USER_ID | _HAS_SAME_EMAIL)
+        )
+        .where(RosterEntryRow.id == person_id)
+    )
     return await session.scalar(statement)
 
 
@@ -75,59 +98,66 @@ def _build_json_statement(status: RollCallStatus | None) -> Select[str, str]:
 
 
 @cache
-def _build_matched_roster() -> CTE:
-    """Return the roster with `person_id`: the matching active user's id, else the entry's own."""
-    id_match, email_match = _ACTIVE_USERS.subquery(), _ACTIVE_USERS.subquery()
-    person_id = func.coalesce(id_match.c.id, email_match.c.id, RosterEntryRow.id)
-    return (
-        select(RosterEntryRow, person_id.label("person_id"))
-        .select_from(RosterEntryRow)
-        .outerjoin(id_match, id_match.c.org_user_id == RosterEntryRow.org_user_id)
-        .outerjoin(email_match, email_match.c.email == RosterEntryRow.email)
-        .cte("matched_roster")
-    )
-
-
-def _build_answers(roster: CTE) -> CTE:
-    """Return one answer per person. One stored for the user replaces one for the roster entry."""
-    person_id = func.coalesce(roster.c.person_id, CheckInRow.person_id)
-    return (
+def _build_people() -> Subquery:
+    """Return each active user with their roster entries, and each entry that matches no user."""
+    id_match, email_match = aliased(RosterEntryRow), aliased(RosterEntryRow)
+    users = (
         select(
-            person_id.label("person_id"),
-            cast(CheckInRow.status, Text).label("status"),
-            CheckInRow.answered_at,
-            CheckInRow.recorded_by,
+            UserRow.id,
+            UserRow.display_name,
+            func.coalesce(UserRow.email, id_match.email).label("email"),
+            func.coalesce(UserRow.phone, id_match.phone, email_match.phone).label("phone"),
+            func.coalesce(id_match.department, email_match.department).label("department"),
+            true().label("has_account"),
+            id_match.id.label("entry_id_by_org_user_id"),
+            email_match.id.label("entry_id_by_email"),
         )
-        .outerjoin_from(CheckInRow, roster, roster.c.id == CheckInRow.person_id)
-        .where(CheckInRow.notification_id == bindparam("notification_id"))
-        .ext(distinct_on(person_id))
-        .order_by(person_id, roster.c.id.is_not(None), CheckInRow.answered_at.desc())
-        .cte("answers")
+        .outerjoin_from(UserRow, id_match, id_match.org_user_id == UserRow.org_user_id)
+        .outerjoin(email_match, email_match.email == UserRow.email)
+        .where(_IS_ACTIVE)
     )
+    roster_only = select(
+        RosterEntryRow.id,
+        RosterEntryRow.display_name,
+        RosterEntryRow.email,
+        RosterEntryRow.phone,
+        RosterEntryRow.department,
+        false(),
+        null(),
+        null(),
+    ).where(
+        ~exists().where(_IS_ACTIVE, _HAS_SAME_ORG_USER_ID),
+        ~exists().where(_IS_ACTIVE, _HAS_SAME_EMAIL),
+    )
+    return users.union_all(roster_only).subquery()
 
 
 @cache
 def _build_roll_call() -> CTE:
     """Return one `RollCallItem` per person, for the bound parameter `notification_id`."""
-    users = _ACTIVE_USERS.subquery()
-    roster = _build_matched_roster()
-    # One user can match two entries: one by email and one by org_user_id.
-    entries = select(roster).ext(distinct_on(roster.c.person_id)).subquery()
-    answers = _build_answers(roster)
-    person_id = func.coalesce(users.c.id, entries.c.person_id)
-    return (
-        select(
-            person_id.label("personId"),
-            func.coalesce(users.c.display_name, entries.c.display_name).label("displayName"),
-            func.coalesce(users.c.email, entries.c.email).label("email"),
-            func.coalesce(users.c.phone, entries.c.phone).label("phone"),
-            entries.c.department,
-            users.c.id.is_not(None).label("hasAccount"),
-            func.coalesce(answers.c.status, NO_RESPONSE).label("status"),
-            answers.c.answered_at.label("answeredAt"),
-            answers.c.recorded_by.label("recordedBy"),
-        )
-        .join_from(users, entries, entries.c.person_id == users.c.id, full=True)
-        .outerjoin(answers, answers.c.person_id == person_id)
-        .cte("people")
-    )
+    people = _build_people()
+    check_ins = select(CheckInRow).where(CheckInRow.notification_id == bindparam("notification_id"))
+    # Only dispatch answers for a roster entry. That answer stands until the user has their own.
+    entry_check_ins = check_ins.where(CheckInRow.recorded_by.is_not(None))
+    answers = [check_ins.subquery(), entry_check_ins.subquery(), entry_check_ins.subquery()]
+    person_ids = [people.c.id, people.c.entry_id_by_org_user_id, people.c.entry_id_by_email]
+    statement = select(
+        people.c.id.label("personId"),
+        people.c.display_name.label("displayName"),
+        people.c.email,
+        people.c.phone,
+        people.c.department,
+        people.c.has_account.label("hasAccount"),
+        func.coalesce(cast(_select_first_answer(answers, "status"), Text), NO_RESPONSE).label(
+            "status"
+        ),
+        _select_first_answer(answers, "answered_at").label("answeredAt"),
+        _select_first_answer(answers, "recorded_by").label("recordedBy"),
+    ).select_from(people)
+    for answer, person_id in zip(answers, person_ids, strict=True):
+        statement = statement.outerjoin(answer, answer.c.person_id == person_id)
+    return statement.cte("roll_call")
+
+
+def _select_first_answer(answers: Sequence[Subquery], column_name: str) -> Case[Any]:
+    return case(*((answer.c.person_id.is_not(None), answer.c[column_name]) for answer in answers))
