@@ -54,6 +54,9 @@ def _is_complete(number: phonenumbers.PhoneNumber) -> bool:
 
 def _is_misread(text: str, number: phonenumbers.PhoneNumber) -> bool:
     """The parser joins "110 / 112" into one number, and reads "999 police" as keypad digits."""
-    has_letters = any(character.isalpha() for character in text)
-    has_added_digits = str(number.national_number) not in phonenumbers.normalize_digits_only(text)
-    return (has_letters and has_added_digits) or bool(SHORT_CODE_PAIR_PATTERN.fullmatch(text))
+    if SHORT_CODE_PAIR_PATTERN.fullmatch(text):
+        return True
+    has_letters = any(map(str.isalpha, text))
+    return has_letters and str(number.national_number) not in phonenumbers.normalize_digits_only(
+        text
+    )

@@ -44,6 +44,15 @@ async def test_dispatcher_cannot_publish(dispatcher, path, record, label_field):
     assert (await dispatcher.post(path, json=record)).status_code == 403
 
 
+@pytest.mark.parametrize(
+    ("kind", "expected"), [("plans", 200), ("map-points", 200), ("roster", 403)]
+)
+async def test_dispatcher_key_reads_only_published_content(create_api_caller, kind, expected):
+    caller = await create_api_caller("dispatcher")
+
+    assert (await caller.get(f"/console/{kind}")).status_code == expected
+
+
 async def test_unknown_record_is_not_found(administrator):
     assert (
         await administrator.put(f"/console/contacts/{uuid4()}", json=CONTACT)

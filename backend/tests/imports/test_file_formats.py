@@ -34,6 +34,7 @@ POINT_FILES = {
     "byte-order-mark.csv": "\ufeffname,category,lat,lng\r\nCafé,aed,52.25,-0.125\r\n",
     "synonyms.csv": "LON, Latitude (WGS 84) ,Title,Type\n-0.125,52.25, Café ,Defibrillators\n",
     "title.csv": "Points, 2030\n\nname;category;lat;lng\n;;;\nCafé;aed;52.25;-0.125\n\n",
+    "pasted.csv": "name,category,lat,lng\n\u200bCafe\u0301,aed,52.25\u00a0,\u22120.125\n",
     "hemispheres.csv": "name,category,lat,lng\nCafé,aed,52°15'N,0.125° W\n",
     "sheets.xlsx": build_workbook(
         [["Read me"]], [["Name", "Category", "Lat", "Lng"], ["Café", "AED", 52.25, -0.125]]

@@ -7,6 +7,7 @@ from tests.content.samples import build_png, fetch_items
     ("content", "expected"),
     [
         ("# **Fire** plan\r\n\r\nLeave.\r\n", ("Fire plan", "Leave.")),
+        ("#\u00a0Fire plan\nLeave.", ("Fire plan", "Leave.")),
         ("Fire plan\n===\nLeave.", ("Fire plan", "Leave.")),
         ('---\ntitle: "Fire plan"\n---\nLeave.', ("Fire plan", "Leave.")),
         ("### Small fires\nLeave.", ("Fire safety", "### Small fires\nLeave.")),

@@ -1,5 +1,6 @@
 """Maps a file's own headers to record fields."""
 
+import unicodedata
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field, replace
 from functools import lru_cache
@@ -13,6 +14,8 @@ from safety_alert.importers.records import RecordOrigin
 from safety_alert.search_text import split_search_words
 
 EMPTY_CELL_VALUES = frozenset({"", "-", "–", "—", "n/a", "#n/a"})
+# Pasted text carries these, and they would make names that look equal compare unequal.
+INVISIBLE_CHARACTERS = str.maketrans("\u00a0\u202f", "  ", "\u200b\u202a\u202c\ufeff")
 
 
 @lru_cache(maxsize=1024)
@@ -122,4 +125,5 @@ def format_cell(value: object) -> str:
     """Return a CSV, spreadsheet or JSON value as trimmed text."""
     if isinstance(value, float):
         return f"{value:.12f}".rstrip("0").rstrip(".")
-    return "" if value is None else str(value).strip()
+    text = "" if value is None else str(value)
+    return unicodedata.normalize("NFC", text).translate(INVISIBLE_CHARACTERS).strip()

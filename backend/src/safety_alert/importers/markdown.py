@@ -58,7 +58,8 @@ def list_image_references(body: str) -> list[str]:
 
 def read_plan(path: Path) -> PlanDocumentInput:
     text = io.StringIO(read_file_text(path), newline=None).read()
-    title, body = _split_title(text.lstrip())
+    # Markdown does not recognise a heading or list marker that a no-break space follows.
+    title, body = _split_title(text.replace("\N{NO-BREAK SPACE}", " ").lstrip())
     images = [_read_image(path.parent, reference) for reference in list_image_references(body)]
     file_title = re.sub(r"[-_]+", " ", path.stem)
     return PlanDocumentInput(

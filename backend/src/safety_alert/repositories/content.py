@@ -2,7 +2,8 @@ from collections.abc import Sequence
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import Uuid, any_, delete, func, literal, select
+from pydantic_core import to_json
+from sqlalchemy import Uuid, any_, delete, func, literal, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, undefer
@@ -63,6 +64,17 @@ async def list_roster_entries(session: AsyncSession, query: RosterQuery) -> RowP
         statement = statement.filter_by(email=query.email.lower())
     rows = (await session.scalars(statement)).all()
     return RowPage(rows[: query.limit], str(rows[-1].id) if len(rows) > query.limit else None)
+
+
+async def insert_rows(
+    session: AsyncSession, row_class: type[ContentRow], rows: Sequence[dict[str, Any]]
+) -> None:
+    """Send the rows as one JSON parameter, which is much faster than binding each value."""
+    table = row_class.__tablename__
+    statement = text(
+        f"INSERT INTO {table} SELECT * FROM json_populate_recordset(NULL::{table}, :rows)"
+    )
+    await session.execute(statement, {"rows": to_json(rows).decode()})
 
 
 async def delete_rows(

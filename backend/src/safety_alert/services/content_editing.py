@@ -21,7 +21,10 @@ async def create_record(
 ) -> ContentRow:
     await repository.lock_content(transaction.session, kind)
     columns = await _build_columns(transaction, kind, value, record_id=None)
-    row: ContentRow = CONTENT_TYPES[kind].create_row(columns, transaction.now)
+    content_type = CONTENT_TYPES[kind]
+    row: ContentRow = content_type.row_class(
+        **content_type.complete_columns(columns, transaction.now)
+    )
     transaction.session.add(row)
     await _publish_change(transaction, actor, kind, row, "created")
     return row

@@ -3,7 +3,6 @@
 import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass, field
-from datetime import datetime
 from typing import Any
 
 from safety_alert.importers.content_files import read_site_plan_body
@@ -15,7 +14,7 @@ from safety_alert.repositories.site import get_site
 from safety_alert.runtime import Transaction
 from safety_alert.schemas.site_plan import SitePlanInput
 from safety_alert.services.audit import Actor, record_audit_event
-from safety_alert.services.content_type import ColumnChange, ContentType
+from safety_alert.services.content_type import UNNAMED_LABEL, ColumnChange, ContentType
 from safety_alert.services.content_types import CONTENT_TYPES
 from safety_alert.services.record_matching import PendingRecord, match_records
 
@@ -68,8 +67,7 @@ async def import_records(
     async with session.begin_nested() as savepoint:
         withdrawn_ids = [row.id for row in withdrawn_rows]
         await repository.delete_rows(session, content_type.row_class, withdrawn_ids)
-        for record in records:
-            session.add(_apply_record(content_type, record, transaction.now, report))
+        await _save_records(transaction, content_type, records, report)
         counts = report.count_changes()
         if dry_run:
             await savepoint.rollback()
@@ -129,22 +127,28 @@ def _find_uniqueness_errors(
     return errors
 
 
-def _apply_record(
-    content_type: ContentType[Any, Any], record: PendingRecord, now: datetime, report: ImportReport
-) -> ContentRow:
-    row: ContentRow
-    if record.stored_row is None:
-        row = content_type.create_row(record.columns, now)
-        report.added.append(content_type.get_label(row))
-    else:
-        row = record.stored_row
+async def _save_records(
+    transaction: Transaction,
+    content_type: ContentType[Any, Any],
+    records: Sequence[PendingRecord],
+    report: ImportReport,
+) -> None:
+    new_rows = []
+    for record in records:
+        row, source = record.stored_row, record.imported.source
+        if row is None:
+            new_rows.append(
+                content_type.complete_columns(dict(record.columns, source=source), transaction.now)
+            )
+            report.added.append(record.columns[content_type.label_column] or UNNAMED_LABEL)
+            continue
+        row.source = source
         omitted_columns = content_type.list_omitted_columns(record.imported.value)
         columns = {
             name: value for name, value in record.columns.items() if name not in omitted_columns
         }
-        if changes := content_type.update_row(row, columns, now):
+        if changes := content_type.update_row(row, columns, transaction.now):
             report.updated.append((content_type.get_label(row), changes))
         else:
             report.unchanged.append(content_type.get_label(row))
-    row.source = record.imported.source
-    return row
+    await content_type.insert_rows(transaction.session, new_rows)

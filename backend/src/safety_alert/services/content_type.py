@@ -5,8 +5,11 @@ from datetime import datetime
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import uuid4
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from safety_alert.models.content import ContentRow
 from safety_alert.models.site import SiteRow
+from safety_alert.repositories.content import insert_rows
 from safety_alert.schemas.base import ApiModel
 
 InputT = TypeVar("InputT", bound=ApiModel)
@@ -15,6 +18,8 @@ RowT = TypeVar("RowT", bound=ContentRow)
 Columns = dict[str, Any]
 # The names of the columns that are compared together.
 MatchKey = tuple[str, ...]
+
+UNNAMED_LABEL = "(unnamed)"
 
 
 class ColumnChange(NamedTuple):
@@ -38,8 +43,12 @@ class ContentType(Generic[InputT, RowT]):
         """Return the values to store. Raises InvalidFieldError."""
         return dict(value)
 
-    def create_row(self, columns: Columns, now: datetime) -> RowT:
-        return self.row_class(id=uuid4(), **columns)
+    def complete_columns(self, columns: Columns, now: datetime) -> Columns:
+        """Add the generated columns of a new row."""
+        return dict(columns, id=uuid4())
+
+    async def insert_rows(self, session: AsyncSession, rows: Sequence[Columns]) -> None:
+        await insert_rows(session, self.row_class, rows)
 
     def update_row(self, row: RowT, columns: Columns, now: datetime) -> list[ColumnChange]:
         changes = [
@@ -56,4 +65,4 @@ class ContentType(Generic[InputT, RowT]):
         return type(value).model_fields.keys() - value.model_fields_set
 
     def get_label(self, row: RowT) -> str:
-        return getattr(row, self.label_column) or "(unnamed)"
+        return getattr(row, self.label_column) or UNNAMED_LABEL

@@ -1,13 +1,12 @@
 from datetime import datetime
 from typing import Any
 
-from pydantic.alias_generators import to_snake
-
 from safety_alert.geo import Coordinates, compute_distance_m
 from safety_alert.importers.records import InvalidFieldError
 from safety_alert.models.content import (
     ContactRow,
     ContentKind,
+    MapPointCategory,
     MapPointRow,
     ResourceRow,
     RosterEntryRow,
@@ -71,15 +70,14 @@ class MapPointType(ContentType[MapPointInput, MapPointRow]):
             raise InvalidFieldError("lat", f"{lat}, {lng} is off site; lat and lng are swapped")
         return dict(value, lat=lat, lng=lng)
 
-    def create_row(self, columns: Columns, now: datetime) -> MapPointRow:
-        row = super().create_row(columns, now)
-        row.search_text = _build_search_text(row)
-        return row
+    def complete_columns(self, columns: Columns, now: datetime) -> Columns:
+        text = _build_search_text(columns["name"], columns["category"], columns["description"])
+        return dict(super().complete_columns(columns, now), search_text=text)
 
     def update_row(self, row: MapPointRow, columns: Columns, now: datetime) -> list[ColumnChange]:
         changes = super().update_row(row, columns, now)
         if changes:
-            row.search_text = _build_search_text(row)
+            row.search_text = _build_search_text(row.name, row.category, row.description)
         return changes
 
 
@@ -140,6 +138,5 @@ def _is_on_site(position: Coordinates, site: SiteRow) -> bool:
     return compute_distance_m(Coordinates(site.lat, site.lng), position) <= site.radius_m
 
 
-def _build_search_text(row: MapPointRow) -> str:
-    text = f"{row.name} {to_snake(row.category)} {row.description or ''}"
-    return " ".join(split_search_words(text))
+def _build_search_text(name: str, category: MapPointCategory, description: str | None) -> str:
+    return " ".join(split_search_words(f"{name} {category.name} {description or ''}"))

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from datetime import datetime
 
 from PIL import Image, ImageOps
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.importers.markdown import list_image_references
 from safety_alert.importers.records import InvalidFieldError
@@ -38,9 +39,15 @@ class PlanType(ContentType[PlanDocumentInput, PlanRow]):
                 images[image.reference] = _build_image_row(image)
         return dict(value, images=images)
 
-    def create_row(self, columns: Columns, now: datetime) -> PlanRow:
+    def complete_columns(self, columns: Columns, now: datetime) -> Columns:
         images = _resolve_images(columns["images"], stored_images=[])
-        return super().create_row(dict(columns, images=images, version=1, updated_at=now), now)
+        return dict(
+            super().complete_columns(columns, now), images=images, version=1, updated_at=now
+        )
+
+    async def insert_rows(self, session: AsyncSession, rows: Sequence[Columns]) -> None:
+        # The session also inserts the images.
+        session.add_all(PlanRow(**columns) for columns in rows)
 
     def update_row(self, row: PlanRow, columns: Columns, now: datetime) -> list[ColumnChange]:
         images = _resolve_images(columns["images"], row.images)

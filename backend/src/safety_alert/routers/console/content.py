@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from safety_alert.models.content import ContentKind
-from safety_alert.routers.dependencies import Administrator, RequestTransaction
+from safety_alert.routers.dependencies import Administrator, Dispatcher, RequestTransaction
 from safety_alert.schemas.content import (
     EmergencyContact,
     EmergencyContactInput,
@@ -37,7 +37,7 @@ MAX_SITE_PLAN_BODY_BYTE_COUNT = 5 * 1024 * 1024
 
 @router.get("/contacts")
 async def list_console_contacts(
-    transaction: RequestTransaction, _: Administrator
+    transaction: RequestTransaction, _: Dispatcher
 ) -> EmergencyContactList:
     return await content.list_contacts(transaction)
 
@@ -69,9 +69,7 @@ async def delete_contact(
 
 
 @router.get("/map-points")
-async def list_console_map_points(
-    transaction: RequestTransaction, _: Administrator
-) -> MapPointList:
+async def list_console_map_points(transaction: RequestTransaction, _: Dispatcher) -> MapPointList:
     return await content.list_map_points(transaction)
 
 
@@ -99,7 +97,7 @@ async def delete_map_point(
 
 
 @router.get("/plans")
-async def list_console_plans(transaction: RequestTransaction, _: Administrator) -> PlanDocumentList:
+async def list_console_plans(transaction: RequestTransaction, _: Dispatcher) -> PlanDocumentList:
     return await content.list_plans(transaction)
 
 
@@ -130,7 +128,7 @@ async def delete_plan(
 
 
 @router.get("/resources")
-async def list_console_resources(transaction: RequestTransaction, _: Administrator) -> ResourceList:
+async def list_console_resources(transaction: RequestTransaction, _: Dispatcher) -> ResourceList:
     return await content.list_resources(transaction)
 
 
@@ -194,7 +192,7 @@ async def delete_roster_entry(
 
 
 @router.get("/site-plan")
-async def get_console_site_plan(transaction: RequestTransaction, _: Administrator) -> SitePlan:
+async def get_console_site_plan(transaction: RequestTransaction, _: Dispatcher) -> SitePlan:
     return await get_site_plan(transaction)
 
 
