@@ -35,6 +35,8 @@ class RequestContextMiddleware:
                 if _is_body_limit_response(message["status"], headers):
                     raise _BodyLimitError
                 headers["X-Request-Id"] = request_id
+                # Lets the app tell this server from a captive portal that also answers 200.
+                headers["X-Safety-Alert-Version"] = scope["app"].version
                 headers["X-Content-Type-Options"] = "nosniff"
                 headers.setdefault("Cache-Control", "no-store")
                 has_response_started = True
