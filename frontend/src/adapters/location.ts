@@ -3,6 +3,10 @@ import type { Unsubscribe } from '../types/subscription';
 
 export type LocationAvailability = 'precise' | 'approximate' | 'denied' | 'servicesOff';
 
+export function canMeasurePosition(availability: LocationAvailability | undefined): boolean {
+  return availability === 'precise' || availability === 'approximate';
+}
+
 /** No method shows a permission dialog. */
 export interface LocationAdapter {
   getAvailability(): Promise<LocationAvailability>;

@@ -1,0 +1,1 @@
+export const PANIC_COUNTDOWN_MS = 3000;

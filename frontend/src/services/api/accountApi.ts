@@ -1,0 +1,33 @@
+import type { HttpClient } from './httpClient';
+import type {
+  DeviceRegistration,
+  SessionResponse,
+  SsoRequest,
+  TokenPair,
+} from '../../types/generated';
+
+export async function exchangeSsoGrant(
+  httpClient: HttpClient,
+  data: SsoRequest,
+): Promise<SessionResponse> {
+  return (await httpClient<SessionResponse>({ method: 'POST', url: '/auth/sso', data })).data;
+}
+
+export async function rotateTokens(
+  httpClient: HttpClient,
+  refreshToken: string,
+): Promise<TokenPair> {
+  const data = { refreshToken };
+  return (await httpClient<TokenPair>({ method: 'POST', url: '/auth/refresh', data })).data;
+}
+
+export async function revokeSession(httpClient: HttpClient, refreshToken: string): Promise<void> {
+  await httpClient({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } });
+}
+
+export async function registerDevice(
+  httpClient: HttpClient,
+  data: DeviceRegistration,
+): Promise<void> {
+  await httpClient({ method: 'PUT', url: '/me/devices', data });
+}

@@ -1,0 +1,103 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type QueryFunction } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+import type { FileAdapter } from '../../adapters/files';
+import type {
+  EmergencyContactList,
+  MapPointList,
+  ResourceList,
+  Site,
+  SitePlan,
+} from '../../types/generated';
+import { fetchIfChanged, type TaggedBody } from '../api/conditionalFetch';
+import { UnreachableError } from '../api/errors';
+import type { HttpClient } from '../api/httpClient';
+import { createFileStorage } from '../storage/fileStorage';
+
+/** Published content by route. It holds nothing personal, so it outlives a session. */
+export interface ContentBodies {
+  '/site': Site;
+  '/contacts': EmergencyContactList;
+  '/map-points': MapPointList;
+  '/site-plan': SitePlan;
+  '/resources': ResourceList;
+}
+
+export type ContentPath = keyof ContentBodies;
+
+export const CONTENT_PATHS: ContentPath[] = [
+  '/site',
+  '/contacts',
+  '/map-points',
+  '/site-plan',
+  '/resources',
+];
+
+interface ContentQuery<Path extends ContentPath> {
+  queryKey: ['content', Path];
+  queryFn: QueryFunction<TaggedBody<ContentBodies[Path]>>;
+}
+
+export class ContentService {
+  readonly queryClient = new QueryClient({
+    defaultOptions: {
+      // The reported connectivity can be wrong, so requests are never paused for it.
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+  private restoration: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly publicClient: HttpClient,
+    private readonly files: FileAdapter,
+  ) {}
+
+  /** Loads the cached content, and stores each later change. Never rejects. */
+  async restoreCache(): Promise<void> {
+    const [, restoration] = persistQueryClient({
+      queryClient: this.queryClient,
+      persister: createAsyncStoragePersister({
+        storage: createFileStorage(this.files),
+        key: 'content',
+        throttleTime: 0,
+      }),
+      // The defaults drop content after 24 h, or after one failed refetch.
+      maxAge: Infinity,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ queryKey, state }) =>
+          queryKey[0] === 'content' && state.data !== undefined,
+      },
+    });
+    this.restoration = Promise.allSettled([restoration]);
+    await this.restoration;
+  }
+
+  buildQuery<Path extends ContentPath>(path: Path, httpClient: HttpClient): ContentQuery<Path> {
+    const queryKey: ['content', Path] = ['content', path];
+    return {
+      queryKey,
+      queryFn: async () => {
+        const cached = this.queryClient.getQueryData<TaggedBody<ContentBodies[Path]>>(queryKey);
+        const current =
+          (await fetchIfChanged<ContentBodies[Path]>(httpClient, path, cached?.etag)) ?? cached;
+        if (!current) throw new UnreachableError(`${path}: status 304 without a cached body`);
+        return current;
+      },
+    };
+  }
+
+  async fetchContent<Path extends ContentPath>(
+    path: Path,
+    httpClient: HttpClient,
+  ): Promise<ContentBodies[Path]> {
+    await this.restoration;
+    return (await this.queryClient.fetchQuery(this.buildQuery(path, httpClient))).body;
+  }
+
+  fetchSite(): Promise<Site> {
+    return this.fetchContent('/site', this.publicClient);
+  }
+}

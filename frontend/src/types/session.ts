@@ -1,0 +1,1 @@
+export type SignInOutcome = 'signedIn' | 'cancelled' | 'failed' | 'deactivated' | 'unreachable';

@@ -1,0 +1,16 @@
+import type { PanicEvent, PanicTrigger } from '../types/generated';
+
+export function getLatestTrigger({ triggers }: PanicEvent): PanicTrigger | undefined {
+  return [...triggers].sort((first, second) => Date.parse(first.at) - Date.parse(second.at)).at(-1);
+}
+
+/** Responses and socket events can arrive out of order. */
+export function isOutdatedEvent(incoming: PanicEvent, current: PanicEvent): boolean {
+  if (incoming.id !== current.id)
+    return Date.parse(incoming.receivedAt) < Date.parse(current.receivedAt);
+  if (current.resolvedAt !== null) return true;
+  if (incoming.resolvedAt !== null) return false;
+  if (incoming.triggers.length !== current.triggers.length)
+    return incoming.triggers.length < current.triggers.length;
+  return incoming.state === 'sent' && current.state === 'acknowledged';
+}
