@@ -1,0 +1,13 @@
+import { completeAuthCallback, isAuthCallbackPage } from './fakes/browser/authCallback';
+import { createBrowserDevice } from './fakes/browser/createBrowserDevice';
+import { registerApp } from '../frontend/registerApp';
+import { SitePlanView } from '../frontend/src/components/map/SitePlanView';
+import { readAppConfig } from '../frontend/src/config/appConfig';
+
+if (isAuthCallbackPage()) {
+  completeAuthCallback();
+} else {
+  // Playwright workers share one bundle, and each sets the address of its own server.
+  const config = readAppConfig(localStorage.getItem('dev.apiUrl') ?? undefined);
+  registerApp(config, createBrowserDevice().adapters, SitePlanView);
+}

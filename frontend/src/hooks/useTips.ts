@@ -1,0 +1,3 @@
+export function useTipAttentionCount(): number {
+  return 0;
+}

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Portal } from 'react-native-paper';
+
+import { ScreenFailureScreen } from '../screens/shared/ScreenFailureScreen';
+import { UndialledNumberSheet } from '../screens/shared/UndialledNumberSheet';
+
+/** Confines a screen's dialogs and render errors to it, so that neither can cover a panic. */
+export function ScreenFrame({ children }: PropsWithChildren): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <Portal.Host>
+      <ErrorBoundary FallbackComponent={ScreenFailureScreen}>{children}</ErrorBoundary>
+      {isFocused && <UndialledNumberSheet />}
+    </Portal.Host>
+  );
+}

@@ -1,0 +1,3 @@
+export function ActiveAlertBanners(): null {
+  return null;
+}

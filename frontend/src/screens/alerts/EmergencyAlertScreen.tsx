@@ -1,0 +1,3 @@
+export function EmergencyAlertScreen(): null {
+  return null;
+}

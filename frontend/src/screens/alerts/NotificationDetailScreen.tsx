@@ -1,0 +1,3 @@
+export function NotificationDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationHistoryScreen(): null {
+  return null;
+}

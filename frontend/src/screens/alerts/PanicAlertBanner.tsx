@@ -1,0 +1,3 @@
+export function PanicAlertBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DispatchChatScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SiteMapScreen(): null {
+  return null;
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import {
+  ActionButton,
+  AppText,
+  ScreenLayout,
+  SurfaceCard,
+  TextField,
+  ToggleRow,
+} from '../../components/common';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePanicDetails } from '../../hooks/usePanic';
+import { useUserServices } from '../../hooks/useServices';
+import type { PanicDetails, PanicEvent } from '../../types/generated';
+import { AppHeader } from '../shared/AppHeader';
+
+const MAX_FIELD_LENGTH = 200;
+
+const TEXT_FIELDS = [
+  { name: 'building', label: 'Building' },
+  { name: 'floor', label: 'Floor' },
+  { name: 'room', label: 'Room' },
+] as const;
+
+export function PanicDetailsForm({ event }: { event: PanicEvent }): ReactElement {
+  const navigation = useAppNavigation();
+  const { panic } = useUserServices();
+  const { control, handleSubmit } = useForm<PanicDetails>({
+    defaultValues: usePanicDetails(event).details,
+  });
+  const sendDetails = handleSubmit((details) => {
+    panic.sendDetails(event.id, details);
+    navigation.goBack();
+  });
+
+  return (
+    <ScreenLayout
+      header={<AppHeader title="Where are you?" />}
+      footer={<ActionButton icon="send" label="Send to security" onPress={sendDetails} />}
+    >
+      <AppText tone="secondary">
+        Your alert is still active. Anything you add helps security find you.
+      </AppText>
+      <SurfaceCard>
+        <Controller
+          control={control}
+          name="cannotTalk"
+          render={({ field }) => (
+            <ToggleRow
+              icon="voice-over-off"
+              title="I can’t talk"
+              detail="Asks security not to call you"
+              value={field.value}
+              onValueChange={field.onChange}
+            />
+          )}
+        />
+      </SurfaceCard>
+      {TEXT_FIELDS.map(({ name, label }) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field }) => (
+            <TextField
+              label={label}
+              maxLength={MAX_FIELD_LENGTH}
+              value={field.value ?? ''}
+              onChangeText={field.onChange}
+            />
+          )}
+        />
+      ))}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,3 @@
+export function PlanDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResourceArticleScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResourceListScreen(): null {
+  return null;
+}

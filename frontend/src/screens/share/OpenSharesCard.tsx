@@ -1,0 +1,3 @@
+export function OpenSharesCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareLocationScreen(): null {
+  return null;
+}

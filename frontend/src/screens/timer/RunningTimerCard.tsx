@@ -1,0 +1,3 @@
+export function RunningTimerCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SafetyTimerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportTipScreen(): null {
+  return null;
+}

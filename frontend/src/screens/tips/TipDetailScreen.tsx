@@ -1,0 +1,3 @@
+export function TipDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TipListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ToolboxScreen(): null {
+  return null;
+}

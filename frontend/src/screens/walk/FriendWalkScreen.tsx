@@ -1,0 +1,3 @@
+export function FriendWalkScreen(): null {
+  return null;
+}

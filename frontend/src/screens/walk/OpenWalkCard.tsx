@@ -1,0 +1,3 @@
+export function OpenWalkCard(): null {
+  return null;
+}
