@@ -25,3 +25,13 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: () => true,
 }));
+
+// @react-navigation/stack imports the deprecated InteractionManager. Other warnings still show.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  return {
+    __esModule: true,
+    default: (key: string, message: string) =>
+      key !== 'interaction-manager-deprecated' && warnOnce(key, message),
+  };
+});

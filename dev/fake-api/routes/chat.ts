@@ -1,0 +1,7 @@
+import type { FakeApiContext } from '../context';
+
+export type ChatControls = object;
+
+export function mountChatRoutes(_context: FakeApiContext): ChatControls {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { FakeApiContext } from '../context';
+
+export type TimerControls = object;
+
+export function mountTimerRoutes(_context: FakeApiContext): TimerControls {
+  return {};
+}
