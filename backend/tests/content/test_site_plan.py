@@ -1,3 +1,5 @@
+import json
+
 import pytest
 from shapely.geometry import Point, shape
 
@@ -90,3 +92,13 @@ async def test_invalid_geometry_is_refused_by_feature_number(administrator, geom
 
     assert response.status_code == 422
     assert "feature 2, geometry" in response.json()["message"]
+
+
+async def test_error_can_name_a_property_with_invalid_unicode(administrator):
+    body = json.dumps(build_collection(build_feature(LINE, **{"kind\ud800": "tunnel"})))
+
+    response = await administrator.put(
+        "/console/site-plan", content=body, headers={"Content-Type": "application/json"}
+    )
+
+    assert response.status_code == 422

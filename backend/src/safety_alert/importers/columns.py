@@ -10,7 +10,7 @@ from pydantic.alias_generators import to_camel
 from shapely.geometry.base import BaseGeometry
 
 from safety_alert.errors import InvalidInputError
-from safety_alert.importers.records import RecordOrigin
+from safety_alert.importers.records import RecordOrigin, quote_header
 from safety_alert.search_text import split_search_words
 
 EMPTY_CELL_VALUES = frozenset({"", "-", "–", "—", "n/a", "#n/a"})
@@ -118,7 +118,7 @@ class ColumnMapping:
 
 
 def format_headers(headers: Sequence[str]) -> str:
-    return ", ".join(f'"{header:.60}"' for header in headers if header)
+    return ", ".join(quote_header(header) for header in headers if header)
 
 
 def format_cell(value: object) -> str:

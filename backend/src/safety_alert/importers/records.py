@@ -1,5 +1,6 @@
 """What the file readers hand to the import service."""
 
+import json
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -11,6 +12,12 @@ from safety_alert.errors import InvalidInputError
 from safety_alert.schemas.base import ApiModel
 
 MAX_REPORTED_ERROR_COUNT = 20
+MAX_QUOTED_HEADER_LENGTH = 60
+
+
+def quote_header(header: str) -> str:
+    """Escape unprintable characters, since a response cannot encode a lone surrogate."""
+    return json.dumps(header[:MAX_QUOTED_HEADER_LENGTH], ensure_ascii=not header.isprintable())
 
 
 class InvalidFieldError(InvalidInputError):
@@ -32,7 +39,8 @@ class RecordOrigin:
         if field_name is None:
             return f"{self.location}: {reason}"
         if field_name in self.headers_by_field:
-            return f'{self.location}, column "{self.headers_by_field[field_name]}": {reason}'
+            header = quote_header(self.headers_by_field[field_name])
+            return f"{self.location}, column {header}: {reason}"
         return f"{self.location}, {to_camel(field_name)}: {reason}"
 
 
