@@ -134,3 +134,9 @@ async def test_details_reach_the_console(phone, employee, console_socket):
     await employee.put(f"/panics/{panic['id']}/details", json=details)
 
     assert (await console_socket.receive_event("panic:update"))["details"] == details
+
+
+async def test_location_with_an_extreme_utc_offset_is_stored(phone):
+    panic = await phone.raise_panic(location=phone.build_ping(at="2030-03-05T11:00:00+23:00"))
+
+    assert panic["locatedAt"] == "2030-03-04T12:00:00Z"

@@ -43,3 +43,14 @@ async def test_old_position_is_not_copied_to_the_outbox(phone, panic, clock, out
     await phone.resolve_panic(panic)
 
     assert outbox.list_webhooks("panic.resolved")[0]["lastLat"] is None
+
+
+async def test_late_ping_does_not_extend_the_retention(phone, panic, clock, run_jobs, database):
+    older_ping = phone.build_ping(at=phone.get_time(seconds=-5))
+    clock.advance_time(days=20)
+    await phone.post_pings("panic", panic, [older_ping])
+    clock.advance_time(days=10)
+
+    await run_jobs()
+
+    assert list_tables_with_position(database) == []

@@ -44,9 +44,11 @@ class PingParentRow(Base):
     last_lng: Mapped[float | None]
     accuracy_m: Mapped[float | None]
     located_at: Mapped[datetime | None]
+    position_received_at: Mapped[datetime | None]
+    # Unlike `position_received_at`, a resent or late fix refreshes it.
     last_ping_received_at: Mapped[datetime | None]
     battery_level: Mapped[float | None]
 
 
 def build_position_retention_index() -> Index:
-    return Index(None, "last_ping_received_at", postgresql_where="last_lat IS NOT NULL")
+    return Index(None, "position_received_at", postgresql_where="last_lat IS NOT NULL")

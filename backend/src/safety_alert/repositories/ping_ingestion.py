@@ -98,6 +98,7 @@ def _build_statement(
         table.c.last_lng: _NEWEST["lng"],
         table.c.accuracy_m: _NEWEST["accuracy_m"],
         table.c.located_at: _NEWEST["located_at"],
+        table.c.position_received_at: _RECEIVED_AT,
     }
     battery_level = bindparam("batch_battery_level", type_=table.c.battery_level.type)
     channel = bindparam("event_channel", type_=Text)

@@ -69,7 +69,7 @@ async def clear_positions_received_before(session: AsyncSession, cutoff: datetim
     for model in (PanicRow, WalkRow, ShareRow):
         expired_ids = (
             select(model.id)
-            .where(model.last_lat.is_not(None), model.last_ping_received_at <= cutoff)
+            .where(model.last_lat.is_not(None), model.position_received_at <= cutoff)
             .with_for_update(key_share=True, skip_locked=True)
         )
         await session.execute(

@@ -1,6 +1,7 @@
 """Prepares the fixes of a request for storage, and stores those of a panic."""
 
 from collections.abc import Iterable
+from datetime import UTC
 from enum import StrEnum
 from uuid import UUID
 
@@ -23,7 +24,8 @@ def build_fix_batch(
     clock: DeviceClock,
     battery_level: float | None = None,
 ) -> FixBatch:
-    pings_by_time = {ping.at: ping for ping in pings}
+    # PostgreSQL rejects a UTC offset of 16 hours or more.
+    pings_by_time = {ping.at.astimezone(UTC): ping for ping in pings}
     fixes = [
         Fix(ping.id, ping.lat, ping.lng, ping.accuracy_m, at, clock.correct_time(at))
         for at, ping in sorted(pings_by_time.items())

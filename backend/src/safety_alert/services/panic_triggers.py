@@ -117,13 +117,13 @@ def _build_panic(transaction: Transaction, trigger: Trigger) -> PanicRow:
 
 def _copy_walk_position(walk: WalkRow | None) -> FixBatch | None:
     """A friend often alerts after the phone went silent, so no later ping may come."""
-    if walk is None or walk.located_at is None or walk.last_ping_received_at is None:
+    if walk is None or walk.located_at is None or walk.position_received_at is None:
         return None
     if walk.last_lat is None or walk.last_lng is None:
         return None
     at = walk.located_at
     fix = Fix(uuid4(), walk.last_lat, walk.last_lng, walk.accuracy_m, at=at, located_at=at)
-    return FixBatch(walk.user_id, [fix], walk.battery_level, walk.last_ping_received_at)
+    return FixBatch(walk.user_id, [fix], walk.battery_level, walk.position_received_at)
 
 
 async def _announce_panic(transaction: Transaction, panic: PanicRow, subject_prefix: str) -> None:

@@ -65,17 +65,11 @@ def upgrade() -> None:
         sa.Column("last_lng", sa.Double(), nullable=True),
         sa.Column("accuracy_m", sa.Double(), nullable=True),
         sa.Column("located_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("position_received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_ping_received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("battery_level", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_panics_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_panics")),
-    )
-    op.create_index(
-        op.f("ix_panics_last_ping_received_at"),
-        "panics",
-        ["last_ping_received_at"],
-        unique=False,
-        postgresql_where="last_lat IS NOT NULL",
     )
     op.create_index(
         op.f("ix_panics_next_escalation_at"),
@@ -83,6 +77,13 @@ def upgrade() -> None:
         ["next_escalation_at"],
         unique=False,
         postgresql_where="next_escalation_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_panics_position_received_at"),
+        "panics",
+        ["position_received_at"],
+        unique=False,
+        postgresql_where="last_lat IS NOT NULL",
     )
     op.create_index(op.f("ix_panics_received_at_id"), "panics", ["received_at", "id"], unique=False)
     op.create_index(
@@ -106,6 +107,7 @@ def upgrade() -> None:
         sa.Column("last_lng", sa.Double(), nullable=True),
         sa.Column("accuracy_m", sa.Double(), nullable=True),
         sa.Column("located_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("position_received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_ping_received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("battery_level", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_shares_user_id")),
@@ -113,9 +115,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_shares_token")),
     )
     op.create_index(
-        op.f("ix_shares_last_ping_received_at"),
+        op.f("ix_shares_position_received_at"),
         "shares",
-        ["last_ping_received_at"],
+        ["position_received_at"],
         unique=False,
         postgresql_where="last_lat IS NOT NULL",
     )
@@ -222,6 +224,7 @@ def upgrade() -> None:
         sa.Column("last_lng", sa.Double(), nullable=True),
         sa.Column("accuracy_m", sa.Double(), nullable=True),
         sa.Column("located_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("position_received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_ping_received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("battery_level", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(["panic_id"], ["panics.id"], name=op.f("fk_walks_panic_id")),
@@ -238,9 +241,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_walks_invited_at_id"), "walks", ["invited_at", "id"], unique=False)
     op.create_index(
-        op.f("ix_walks_last_ping_received_at"),
+        op.f("ix_walks_position_received_at"),
         "walks",
-        ["last_ping_received_at"],
+        ["position_received_at"],
         unique=False,
         postgresql_where="last_lat IS NOT NULL",
     )

@@ -6,7 +6,9 @@ const { L: leaflet } = window;
 
 const MAX_ZOOM = 20;
 const MAX_AUTOMATIC_ZOOM = 17.5;
-const FRAME_MARGIN_PX = 44;
+// Wide enough to keep the markers clear of the map buttons.
+const FRAME_MARGIN_X_PX = 92;
+const FRAME_MARGIN_Y_RATIO = 0.2;
 // After a longer gap between two positions, the server can hold pings that this page never saw.
 const MAX_TRAIL_GAP_MS = 20_000;
 const FLAG_ICON =
@@ -93,15 +95,14 @@ export class TrackingMap {
     const points = [this.#status.position, this.#status.destination].filter(Boolean);
     const viewport = document.getElementById('map-viewport')?.getBoundingClientRect();
     if (points.length === 0 || !viewport) return;
-    const size = this.#map.getSize();
+    const margin = leaflet.point(FRAME_MARGIN_X_PX, viewport.height * FRAME_MARGIN_Y_RATIO);
     this.#map.fitBounds(leaflet.latLngBounds(points), {
       animate: false,
       maxZoom: MAX_AUTOMATIC_ZOOM,
-      paddingTopLeft: [viewport.left + FRAME_MARGIN_PX, viewport.top + FRAME_MARGIN_PX],
-      paddingBottomRight: [
-        size.x - viewport.right + FRAME_MARGIN_PX,
-        size.y - viewport.bottom + FRAME_MARGIN_PX,
-      ],
+      paddingTopLeft: margin.add([viewport.left, viewport.top]),
+      paddingBottomRight: margin
+        .add(this.#map.getSize())
+        .subtract([viewport.right, viewport.bottom]),
     });
   }
 

@@ -69,7 +69,7 @@
 
 .actions {
   display: grid;
-  gap: 4px;
+  gap: 8px;
   margin-top: 16px;
 }
 

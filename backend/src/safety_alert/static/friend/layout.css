@@ -31,6 +31,7 @@
 .message-text {
   margin-top: 12px;
   color: var(--text-secondary);
+  text-wrap: balance;
 }
 
 dialog {
@@ -59,9 +60,9 @@ dialog::backdrop {
 
 #map-viewport {
   display: flex;
+  flex-flow: column wrap;
   grid-area: viewport;
-  align-items: end;
-  justify-content: end;
+  place-content: end;
   gap: 8px;
   padding: 12px 16px;
 }
@@ -91,6 +92,7 @@ dialog::backdrop {
   font-size: 1rem;
   font-weight: 600;
   line-height: 1.3;
+  text-wrap: balance;
 }
 
 .sheet {
@@ -106,9 +108,15 @@ dialog::backdrop {
 }
 
 @media (min-width: 40rem) {
+  #view {
+    display: grid;
+    min-height: 100dvh;
+  }
+
   .message-layout {
+    width: 100%;
     min-height: 0;
-    margin: 12vh auto 32px;
+    margin: auto;
     padding: 28px 32px 20px;
     border: 1px solid var(--border);
     border-radius: 32px;

@@ -15,6 +15,7 @@ const POLL_INTERVAL_MS = 1000;
 
 let trackingMap = null;
 let interruptPollDelay = null;
+let latestResponse = { status: readRenderedStatus(), receivedAtMs: Date.now() };
 
 const CLICK_HANDLERS = {
   'accept-button': (button) => answerInvitation(button, 'accept'),
@@ -37,15 +38,23 @@ function renderStatus(status) {
   trackingMap.showStatus(status);
 }
 
-async function refreshPage() {
-  const status = await fetchStatus();
+/** Advances `serverTime`, so that the position keeps ageing while the page is offline. */
+function getCurrentStatus() {
+  const { status, receivedAtMs } = latestResponse;
+  if (status === null) return null;
+  const serverTime = new Date(Date.parse(status.serverTime) + Date.now() - receivedAtMs);
+  return { ...status, serverTime: serverTime.toISOString() };
+}
+
+async function refreshStatus() {
+  let status = await fetchStatus();
   if (isViewOutdated(status)) {
     await replaceView();
-    renderStatus(readRenderedStatus());
-    announceView();
-  } else {
+    status = readRenderedStatus();
     renderStatus(status);
+    announceView();
   }
+  latestResponse = { status, receivedAtMs: Date.now() };
 }
 
 /** A panic can outlast its walk, and the friend still needs to see how it ends. */
@@ -54,18 +63,19 @@ function canStatusChange(status) {
 }
 
 async function pollStatus() {
-  while (canStatusChange(readRenderedStatus())) {
+  while (canStatusChange(latestResponse.status)) {
     await new Promise((resolve) => {
       interruptPollDelay = resolve;
       setTimeout(resolve, POLL_INTERVAL_MS);
     });
     try {
-      await refreshPage();
+      await refreshStatus();
       setVisibility('offline-notice', false);
     } catch (error) {
       console.warn('status refresh failed', error);
       setVisibility('offline-notice', true);
     }
+    renderStatus(getCurrentStatus());
   }
 }
 
@@ -77,5 +87,5 @@ document.addEventListener('click', async ({ target }) => {
   interruptPollDelay?.();
 });
 
-renderStatus(readRenderedStatus());
+renderStatus(getCurrentStatus());
 pollStatus();

@@ -15,7 +15,7 @@
         {% if status.position %}Last seen <span id="contact-age"></span>.{% else %}No position has come through.{% endif %}
       {% endcall %}
     {% elif not status.position %}
-      {% call parts.notice("neutral", "location_searching", "Finding their position.") %}It will appear here.{% endcall %}
+      {% call parts.notice("neutral", "location_searching", "No position yet.") %}It will appear here.{% endcall %}
     {% endif %}
     {{ parts.offline_notice() }}
   </header>

@@ -8,7 +8,7 @@
     {% endcall %}
     <ul class="steps">
       <li><span class="badge tone-primary">{{ parts.icon("visibility") }}</span> Follow them live on a map</li>
-      <li><span class="badge tone-danger">{{ parts.icon("crisis_alert") }}</span> Tell security if something seems wrong</li>
+      <li><span class="badge tone-danger">{{ parts.icon("crisis_alert") }}</span> Tell security if you’re worried</li>
       <li><span class="badge tone-success">{{ parts.icon("flag") }}</span> Sharing stops when they get there</li>
     </ul>
     <div role="alert">
