@@ -5,6 +5,7 @@ import { findChromium } from './support/chromium';
 
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
+  testIgnore: 'screenshots/**',
   outputDir: '../test-results',
   fullyParallel: true,
   workers: Math.min(2, availableParallelism()),

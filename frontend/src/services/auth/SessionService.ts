@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createSessionStores, type SessionStores } from './sessionStores';
 import { SessionTokens } from './SessionTokens';
 import type { QueueEntry } from '../../store/queueStore';
-import { type AccountState, INITIAL_ACCOUNT_STATE } from '../../store/sessionStore';
+import type { AccountState } from '../../store/sessionStore';
 import type { TokenPair, User } from '../../types/generated';
 import type { SignInOutcome } from '../../types/session';
 import { exchangeSsoGrant, revokeSession } from '../api/accountApi';
@@ -19,20 +20,17 @@ export type SessionState =
 /** Signs in and out. Each session has its own `UserServices`, which end with it. */
 export class SessionService {
   readonly store = createStore<SessionState>(() => ({ status: 'restoring', userServices: null }));
-  readonly account: PersistentStore<AccountState>;
+  readonly account: SessionStores['account'];
   /** The refresh tokens of sign-outs that have not reached the server. */
   readonly signOutQueue: PersistentQueue<string>;
-  private readonly credentials: PersistentStore<{ tokens: TokenPair | null }>;
+  private readonly credentials: SessionStores['credentials'];
   private restoration: Promise<void> | null = null;
 
   constructor(private readonly device: DeviceServices) {
-    const { storage, secureStorage } = device.adapters;
-    this.account = new PersistentStore(storage, 'account', INITIAL_ACCOUNT_STATE);
-    this.credentials = new PersistentStore<{ tokens: TokenPair | null }>(
-      secureStorage,
-      'credentials',
-      { tokens: null },
-    );
+    const { secureStorage } = device.adapters;
+    const stores = createSessionStores(device.adapters);
+    this.account = stores.account;
+    this.credentials = stores.credentials;
     this.signOutQueue = new PersistentQueue(
       new PersistentStore<{ entries: QueueEntry<string>[] }>(secureStorage, 'signOutQueue', {
         entries: [],
