@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { SessionResponse } from '../frontend/src/types/generated';
 import { createAuthorizationRequest, requestGrant } from './support/signIn';
 import type { Stack } from './support/Stack';
 import { test } from './support/stackFixtures';
+import type { SessionResponse } from '../frontend/src/types/generated';
 
 interface LoginSteps {
   /** The button to press. Omit it when the provider should show no page. */

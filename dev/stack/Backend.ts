@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { CLIENT_ID } from '../identity-provider/createIdentityProvider';
-import { ADMINISTRATOR_GROUP, DISPATCHER_GROUP } from '../identity-provider/testLogins';
 import { buildLoopbackUrl, LOOPBACK_HOST } from './httpServers';
 import { PYTHON_PATH, SERVER_CLI_PATH } from './paths';
 import type { Command, ProcessGroup } from './ProcessGroup';
+import { CLIENT_ID } from '../identity-provider/createIdentityProvider';
+import { ADMINISTRATOR_GROUP, DISPATCHER_GROUP } from '../identity-provider/testLogins';
 
 export const APP_REDIRECT_URI = 'com.corporatesafetyalert.app://auth/callback';
 
@@ -61,9 +61,10 @@ export class Backend {
   }
 
   /** Call it after `startServer`, which creates the clock's file. */
-  startWorker(): void {
+  async startWorker(): Promise<void> {
     const args = ['-m', 'dev.server', 'worker'];
-    this.processes.startService('the worker', this.buildCommand(PYTHON_PATH, args));
+    const log = this.processes.startService('the worker', this.buildCommand(PYTHON_PATH, args));
+    await this.processes.waitForOutput(log, 'worker is ready');
   }
 
   private buildCommand(file: string, args: string[]): Command {

@@ -1,4 +1,6 @@
 import { type ChildProcess, execFile, spawn } from 'node:child_process';
+import { on } from 'node:events';
+import type { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
@@ -29,22 +31,29 @@ export class ProcessGroup {
     return (await execution).stdout;
   }
 
-  startService(
-    name: string,
-    { file, args, environment }: Command,
-    stdin: 'ignore' | 'inherit' = 'ignore',
-  ): ChildProcess {
+  /** Returns the service's standard error, which is also copied to that of this process. */
+  startService(name: string, { file, args, environment }: Command): Readable {
     this.signal.throwIfAborted();
     const child = spawn(file, args, {
       ...buildOptions(environment),
-      stdio: [stdin, 'inherit', 'inherit'],
+      stdio: ['ignore', 'inherit', 'pipe'],
     });
+    child.stderr.on('data', (chunk) => process.stderr.write(chunk));
     this.trackChild(child);
     child.once('error', (error) => this.abortController.abort(error));
     child.once('close', (status, signal) => {
       this.abortController.abort(new Error(`${name} exited with ${signal ?? `status ${status}`}`));
     });
-    return child;
+    return child.stderr;
+  }
+
+  async waitForOutput(stream: Readable, text: string): Promise<void> {
+    let output = '';
+    for await (const [chunk] of on(stream, 'data', { close: ['close'] })) {
+      output += chunk;
+      if (output.includes(text)) return;
+    }
+    throw new Error(`process exited before it logged "${text}"`);
   }
 
   async waitForUrl(url: string): Promise<void> {

@@ -20,6 +20,8 @@ export function prepareExpoCommand(
     environment: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Otherwise Metro downloads the DevTools desktop app and advertises itself on the LAN.
+      EXPO_UNSTABLE_HEADLESS: '1',
       TMPDIR: METRO_CACHE_DIRECTORY,
       ...environment,
     },

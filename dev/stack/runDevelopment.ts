@@ -3,8 +3,6 @@ import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createIdentityProvider } from '../identity-provider/createIdentityProvider';
-import { TEST_LOGINS } from '../identity-provider/testLogins';
 import { Backend } from './Backend';
 import { createDatabaseIfAbsent, getDatabaseUrl } from './database';
 import { writeDispatchCredentials } from './dispatchCredentials';
@@ -14,6 +12,8 @@ import { ROOT_DIRECTORY } from './paths';
 import { ProcessGroup } from './ProcessGroup';
 import { loadSampleSite, needsSampleSite } from './sampleSite';
 import { resolveServiceAddress, type ServiceAddress } from './serviceAddress';
+import { createIdentityProvider } from '../identity-provider/createIdentityProvider';
+import { TEST_LOGINS } from '../identity-provider/testLogins';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data');
 
@@ -37,7 +37,7 @@ async function runDevelopment(): Promise<void> {
 
   await startHttpServer(identity.port, createIdentityProvider(identity.url, backend.redirectUris));
   await startBackend(backend);
-  await startMetro(metro, api.url);
+  await Promise.all([backend.startWorker(), startMetro(metro, api.url)]);
   printSummary(previewUrl, api.url, identity.url);
 
   await once(processes.signal, 'abort');
@@ -56,7 +56,6 @@ async function startBackend(backend: Backend): Promise<void> {
     console.log('Loading the sample site…');
     await loadSampleSite(backend, apiKey);
   }
-  backend.startWorker();
 }
 
 async function startMetro({ port, url }: ServiceAddress, apiUrl: string): Promise<void> {
@@ -64,10 +63,7 @@ async function startMetro({ port, url }: ServiceAddress, apiUrl: string): Promis
     EXPO_PUBLIC_API_URL: apiUrl,
     EXPO_PACKAGER_PROXY_URL: url,
   });
-  // In a terminal, Metro reads Ctrl-C as a key and exits; this process receives no signal.
-  processes.startService('Metro', command, 'inherit').once('exit', (status) => {
-    if (status === 0) void stopDevelopment();
-  });
+  processes.startService('Metro', command);
   await processes.waitForUrl(`${buildLoopbackUrl(port)}/status`);
 }
 

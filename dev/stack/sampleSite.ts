@@ -1,10 +1,10 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import site from '../site/site.json';
 import type { Backend } from './Backend';
 import { queryDatabase } from './database';
 import { ROOT_DIRECTORY } from './paths';
+import site from '../site/site.json';
 
 const SITE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/site');
 const PLAN_DIRECTORY = path.join(SITE_DIRECTORY, 'plans');

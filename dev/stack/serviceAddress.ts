@@ -1,3 +1,5 @@
+import { env } from 'node:process';
+
 import { startHttpServer, stopHttpServer } from './httpServers';
 
 export interface ServiceAddress {
@@ -14,7 +16,7 @@ export async function resolveServiceAddress(
 ): Promise<ServiceAddress> {
   const portVariable = `DEV_${service}_PORT`;
   const urlVariable = `DEV_${service}_URL`;
-  const { [portVariable]: portText, [urlVariable]: urlText } = process.env;
+  const { [portVariable]: portText, [urlVariable]: urlText } = env;
 
   const port = Number(portText || defaultPort);
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {

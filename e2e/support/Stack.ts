@@ -1,10 +1,10 @@
 import type { Client, QueryResultRow } from 'pg';
 
+import { ApiClient } from './ApiClient';
+import type { StackResources } from './stackResources';
 import { Backend } from '../../dev/stack/Backend';
 import { buildLoopbackUrl } from '../../dev/stack/httpServers';
 import { ProcessGroup } from '../../dev/stack/ProcessGroup';
-import { ApiClient } from './ApiClient';
-import type { StackResources } from './stackResources';
 
 interface Mail {
   recipients: string[];
@@ -47,8 +47,8 @@ export class Stack {
   }
 
   /** Starts the delivery worker for the rest of this test. Poll for what it delivers. */
-  startWorker(): void {
-    new Backend(this.workerProcesses, this.resources).startWorker();
+  startWorker(): Promise<void> {
+    return new Backend(this.workerProcesses, this.resources).startWorker();
   }
 
   stopWorker(): Promise<void> {

@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { env } from 'node:process';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' } = env;
   const candidates = PATH.split(path.delimiter).flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
   );

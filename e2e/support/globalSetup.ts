@@ -1,9 +1,9 @@
-import { Backend } from '../../dev/stack/Backend';
-import { ProcessGroup } from '../../dev/stack/ProcessGroup';
-import { loadSampleSite } from '../../dev/stack/sampleSite';
 import { writeSetupResult } from './setupResult';
 import { allocateResources, releaseResources, type StackResources } from './stackResources';
 import { exportWebApp } from './webExport';
+import { Backend } from '../../dev/stack/Backend';
+import { ProcessGroup } from '../../dev/stack/ProcessGroup';
+import { loadSampleSite } from '../../dev/stack/sampleSite';
 
 /** Builds the web app and the template database, and returns the teardown. */
 export default async function setUpRun(): Promise<() => Promise<void>> {

@@ -1,12 +1,12 @@
 import { type APIResponse, request } from '@playwright/test';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
+import { ApiClient } from './ApiClient';
+import type { Stack } from './Stack';
 import { CLIENT_ID } from '../../dev/identity-provider/createIdentityProvider';
 import type { TestLogin } from '../../dev/identity-provider/testLogins';
 import { APP_REDIRECT_URI } from '../../dev/stack/Backend';
 import type { SessionResponse, SsoRequest } from '../../frontend/src/types/generated';
-import { ApiClient } from './ApiClient';
-import type { Stack } from './Stack';
 
 export interface HttpSession extends SessionResponse {
   api: ApiClient;

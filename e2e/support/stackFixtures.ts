@@ -1,12 +1,6 @@
 import { test as base } from '@playwright/test';
 import type { Client } from 'pg';
 
-import { createIdentityProvider } from '../../dev/identity-provider/createIdentityProvider';
-import type { TestLogin } from '../../dev/identity-provider/testLogins';
-import { Backend } from '../../dev/stack/Backend';
-import { connectDatabase } from '../../dev/stack/database';
-import { startHttpServer, stopHttpServer } from '../../dev/stack/httpServers';
-import { ProcessGroup } from '../../dev/stack/ProcessGroup';
 import { createSnapshot } from './databaseSnapshot';
 import { Dispatch } from './Dispatch';
 import { readSetupResult } from './setupResult';
@@ -14,6 +8,12 @@ import { type HttpSession, signInOverHttp } from './signIn';
 import { Stack } from './Stack';
 import { allocateResources, releaseResources, type StackResources } from './stackResources';
 import { createStaticApp } from './webExport';
+import { createIdentityProvider } from '../../dev/identity-provider/createIdentityProvider';
+import type { TestLogin } from '../../dev/identity-provider/testLogins';
+import { Backend } from '../../dev/stack/Backend';
+import { connectDatabase } from '../../dev/stack/database';
+import { startHttpServer, stopHttpServer } from '../../dev/stack/httpServers';
+import { ProcessGroup } from '../../dev/stack/ProcessGroup';
 
 interface WorkerFixtures {
   resources: StackResources;
