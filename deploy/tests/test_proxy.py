@@ -60,6 +60,19 @@ async def test_request_goes_to_its_pool(stack, administrator, path, expected_poo
     assert (await find_access_line(stack, response))["pool"] == expected_pool
 
 
+@pytest.mark.parametrize(
+    ("path", "expected_pool"), [("/socket.io/", "sockets"), ("/console/socket.io/", "priority")]
+)
+async def test_socket_path_goes_to_its_pool(stack, employee, path, expected_pool):
+    await find_access_line(stack, await employee.get("/me"))
+    log_offset = len(stack.read_log("nginx"))
+
+    await employee.get(path)
+
+    line = await wait_until(lambda: stack.read_log("nginx")[log_offset:])
+    assert json.loads(line)["pool"] == expected_pool
+
+
 async def test_friend_alert_goes_to_the_priority_process(stack, employee, walk):
     response = await employee.post(f"/w/{walk['token']}/alert")
 
