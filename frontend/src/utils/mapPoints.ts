@@ -7,6 +7,8 @@ export interface RelativePosition {
   direction: string;
 }
 
+const MAX_PRECISE_ACCURACY_M = 100;
+
 const nameCollator = new Intl.Collator('en-GB', { numeric: true });
 
 function normalizeText(text: string): string {
@@ -40,13 +42,18 @@ export function sortPoints(points: readonly MapPoint[], origin: Coordinates | nu
 export function omitLabelledBuildings(
   points: readonly MapPoint[],
   sitePlan: SitePlan | undefined,
-  selectedPointId: string | undefined,
+  selectedPointId: string | null,
 ): MapPoint[] {
   const names = new Set(sitePlan?.features.map(({ properties }) => properties.name));
   return points.filter(
     ({ id, category, name }) =>
       id === selectedPointId || category !== 'building' || !names.has(name),
   );
+}
+
+/** Returns null when `fix` is too coarse to tell which point of a site is nearest. */
+export function getPreciseFix(fix: LocationFix | null): LocationFix | null {
+  return fix && fix.accuracyM <= MAX_PRECISE_ACCURACY_M ? fix : null;
 }
 
 /** Within the accuracy of `fix` the direction is unknown, so it reads "nearby". */

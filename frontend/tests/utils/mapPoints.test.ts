@@ -42,7 +42,7 @@ describe('omitLabelledBuildings', () => {
   test('removes only buildings that the plan labels', () => {
     const others = [createPoint('Canteen', 'aed', 0, 0), createPoint('Annex', 'building', 90, 0)];
 
-    expect(omitLabelledBuildings([canteen, ...others], sitePlan, undefined)).toEqual(others);
+    expect(omitLabelledBuildings([canteen, ...others], sitePlan, null)).toEqual(others);
   });
 
   test('keeps the selected building', () => {

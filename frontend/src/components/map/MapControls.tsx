@@ -18,6 +18,20 @@ const ZOOM_FACTOR = 2;
 /** With less uncovered height than this, the controls form a row. */
 const MIN_COLUMN_HEIGHT = 220;
 
+const CONTROLS_THICKNESS = 60;
+
+function isRowLayout(viewport: Viewport): boolean {
+  return getPaddedSize(viewport).height < MIN_COLUMN_HEIGHT;
+}
+
+/** Returns the part of `viewport` that the controls leave clear, with the same centre line. */
+export function excludeControls(viewport: Viewport): Viewport {
+  const { width, padding } = viewport;
+  return isRowLayout(viewport)
+    ? { ...viewport, padding: { ...padding, bottom: padding.bottom + CONTROLS_THICKNESS } }
+    : { ...viewport, width: width - 2 * CONTROLS_THICKNESS };
+}
+
 /** Zoom and recentre buttons. They sit on the left, away from the floating Panic button. */
 export const MapControls = memo(function MapControls({
   viewport,
@@ -27,7 +41,7 @@ export const MapControls = memo(function MapControls({
   onRecenter,
 }: MapControlsProps): ReactElement {
   const { colors } = useAppTheme();
-  const flexDirection = getPaddedSize(viewport).height < MIN_COLUMN_HEIGHT ? 'row' : 'column';
+  const flexDirection = isRowLayout(viewport) ? 'row' : 'column';
   const bottom = viewport.padding.bottom + bottomInset + spacing.md;
   const groupColors = { backgroundColor: colors.card, borderColor: colors.border };
   return (

@@ -31,11 +31,13 @@ export function PointCard({
 }: PointCardProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_ROW_WIDTH;
-  const { icon, tone } = POINT_CATEGORIES[point.category];
+  const { icon, tone, label } = POINT_CATEGORIES[point.category];
   const position = origin && formatRelativePosition(origin, point);
   return (
     <SurfaceCard floating={floating} onPress={onPress} style={styles.card}>
-      <IconCircle icon={icon} tone={tone} size={44} />
+      <View accessible role="img" aria-label={label}>
+        <IconCircle icon={icon} tone={tone} size={44} />
+      </View>
       <View style={styles.text}>
         {overline ? (
           <AppText variant="section" tone="primary">

@@ -36,13 +36,14 @@ function isSameCamera(first: Camera, second: Camera): boolean {
   return first.x === second.x && first.y === second.y && first.scale === second.scale;
 }
 
-/** Keeps `positions` in view until the user moves the camera; a new `targetId` resumes that. */
+/** Keeps `positions` in `fitArea` until the user moves the camera; a new `targetId` resumes. */
 export function useMapCamera(
   targetId: string,
   positions: readonly Vector[],
+  fitArea: Viewport,
   viewport: Viewport,
 ): MapCamera {
-  const fittedCamera = positions.length > 0 ? fitCamera(positions, viewport) : WORLD_CAMERA;
+  const fittedCamera = positions.length > 0 ? fitCamera(positions, fitArea) : WORLD_CAMERA;
   const fittedState: CameraState = { camera: fittedCamera, source: 'target', targetId };
   const [state, setState] = useState(fittedState);
 
@@ -50,7 +51,7 @@ export function useMapCamera(
     state.source === 'target' &&
     positions.length > 0 &&
     !isSameCamera(state.camera, fittedCamera) &&
-    !isCameraFitted(state.camera, positions, viewport);
+    !isCameraFitted(state.camera, positions, fitArea);
   if (state.targetId !== targetId || hasTargetMoved) setState(fittedState);
 
   const moveCamera = useCallback(

@@ -10,6 +10,7 @@ import {
   projectCoordinates,
   type Vector,
 } from './geometry/projection';
+import { excludeControls } from './MapControls';
 import { type MapCamera, useMapCamera } from './useMapCamera';
 import type { SiteMapProps } from '../../adapters/siteMap';
 import type { MapPoint } from '../../types/generated';
@@ -64,9 +65,13 @@ export function useMapScene(props: MeasuredMapProps): MapScene {
   const { sitePlan, points = NO_POINTS, selectedPointId, viewport, onPointPress } = props;
   const features = useMemo(() => projectFeatures(sitePlan), [sitePlan]);
   const siteCorners = useMemo(() => findSiteCorners(features, points), [features, points]);
+  // The whole site may extend under the controls, but a followed position may not.
+  const avoidsControls =
+    props.interactive !== false && Boolean(props.cameraTarget?.positions.length);
   const mapCamera = useMapCamera(
     props.cameraTarget?.id ?? 'site',
     getTargetPositions(props, siteCorners),
+    avoidsControls ? excludeControls(viewport) : viewport,
     viewport,
   );
   const { camera, zoomToPosition } = mapCamera;

@@ -17,9 +17,10 @@ export const MAX_LABEL_LINE_COUNT = 2;
 const CHARACTER_WIDTH = 7.2;
 const MAX_LINE_LENGTH = 14;
 const MARKER_SIZE: Size = { width: 36, height: 36 };
-const CANDIDATE_OFFSETS = [0, 14, -14, 28, -28, 36];
-/** A feature is labelled once it spans this fraction of its label's width. */
-const MIN_FEATURE_RATIO = 0.55;
+const CANDIDATE_OFFSETS = [0, 7, -7, 14, -14, 21, -21, 28, -28, 35];
+/** A feature is labelled once it spans this multiple of its label's width. */
+const MIN_POLYGON_RATIO = 0.55;
+const MIN_LINE_RATIO = 5;
 
 function estimateLabelSize(text: string): Size {
   if (text.length <= MAX_LINE_LENGTH) {
@@ -49,10 +50,11 @@ export function layOutLabels(
     createBounds(toScreenOffset(camera, position), MARKER_SIZE),
   );
   // Reverse drawing order gives buildings priority over the lawns and roads beneath them.
-  for (const { index, name, labelPosition, bounds } of [...features].reverse()) {
+  for (const { index, name, labelPosition, bounds, isPolygon } of [...features].reverse()) {
     if (!name || !labelPosition) continue;
     const size = estimateLabelSize(name);
-    if (getLongestSide(bounds) * camera.scale < size.width * MIN_FEATURE_RATIO) continue;
+    const minRatio = isPolygon ? MIN_POLYGON_RATIO : MIN_LINE_RATIO;
+    if (getLongestSide(bounds) * camera.scale < size.width * minRatio) continue;
 
     const { x, y } = toScreenOffset(camera, labelPosition);
     const getLabelBounds = (offset: number): Bounds => createBounds({ x, y: y + offset }, size);
