@@ -40,7 +40,7 @@ export function useCameraGestures(
   const reportedCamera = useSharedValue(camera);
 
   useEffect(() => {
-    if (source !== 'gesture') liveCamera.set(withTiming(camera, CAMERA_TIMING));
+    if (source !== 'gesture') liveCamera.set(withTiming({ ...camera }, CAMERA_TIMING));
   }, [camera, source, liveCamera]);
 
   return useMemo(() => {
@@ -56,7 +56,7 @@ export function useCameraGestures(
     }
     function animateCamera(nextCamera: Camera): void {
       'worklet';
-      liveCamera.set(withTiming(nextCamera, CAMERA_TIMING));
+      liveCamera.set(withTiming({ ...nextCamera }, CAMERA_TIMING));
       reportCamera(nextCamera);
     }
     function toCenterOffset(x: number, y: number): Vector {
