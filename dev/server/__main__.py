@@ -42,7 +42,7 @@ def run_server(port: Annotated[int, typer.Option()]) -> None:
         allow_origins=settings.dev_web_origins,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Date", "ETag", "Retry-After", "X-Request-Id"],
+        expose_headers=["*"],
     )
     assert settings.smtp_url is not None, "SMTP_URL must be the address for the mail sink"
     with serve_mail_sink(settings.smtp_url) as mail_sink:
