@@ -2,7 +2,7 @@ import type { Recipient, RecipientDraft } from '../types/recipient';
 import type { OpenShare, ShareDuration } from '../types/share';
 import { EMPTY_RECIPIENT_DRAFT } from '../utils/recipients';
 
-export interface PendingShare {
+interface PendingShare {
   id: string;
   recipient: Recipient;
   durationMinutes: ShareDuration;

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SiteMapProps } from '../../adapters/siteMap';
@@ -25,10 +25,12 @@ export function DestinationMap({ destination, ...handlers }: DestinationMapProps
     [allPoints, sitePlan],
   );
   const position = fix && destination && formatRelativePosition(fix, destination);
-  // A pin is dropped where the user is already looking, so only a point resets the camera.
+  // A pin is dropped where the user is already looking, so only a new point resets the camera.
+  const [targetId, setTargetId] = useState('site');
+  if (destination?.pointId && destination.pointId !== targetId) setTargetId(destination.pointId);
   const cameraTarget = {
-    id: destination?.pointId ?? 'pin',
-    positions: destination?.pointId ? [destination, fix ?? destination] : [],
+    id: targetId,
+    positions: destination ? [destination, fix ?? destination] : [],
   };
   return (
     <>

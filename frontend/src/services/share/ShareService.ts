@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import {
   INITIAL_SHARE_DRAFT,
   INITIAL_SHARE_STATE,
-  type PendingShare,
   type StoredShareState,
 } from '../../store/shareStore';
 import type { LocationShare } from '../../types/generated';
@@ -45,9 +44,7 @@ export class ShareService implements UserFeature, TrackingSource {
 
   /** Not queued: without the server there is no link to send. */
   async startShare(recipient: Recipient, durationMinutes: ShareDuration): Promise<LocationShare> {
-    const id =
-      this.findRetriedShare(recipient, durationMinutes)?.id ??
-      this.scope.device.adapters.random.createUuid();
+    const id = this.selectShareId(recipient, durationMinutes);
     await this.store.saveState({ pendingShare: { id, recipient, durationMinutes } });
     const { channel, address } = recipient;
     const share = await createShare(this.httpClient, {
@@ -101,16 +98,18 @@ export class ShareService implements UserFeature, TrackingSource {
     if (state !== 'active') void this.closeShares([shareId]);
   }
 
-  private findRetriedShare(
-    recipient: Recipient,
-    durationMinutes: ShareDuration,
-  ): PendingShare | null {
-    const { pendingShare } = this.store.getState();
-    const isRetry =
-      pendingShare?.durationMinutes === durationMinutes &&
-      isSameRecipient(pendingShare.recipient, recipient) &&
-      !this.stopQueue.findEntry(pendingShare.id);
-    return isRetry ? pendingShare : null;
+  /** Reuses the id of an identical request whose response was lost. */
+  private selectShareId(recipient: Recipient, durationMinutes: ShareDuration): string {
+    const { pendingShare, shares } = this.store.getState();
+    if (pendingShare && !this.stopQueue.findEntry(pendingShare.id)) {
+      const isRetry =
+        pendingShare.durationMinutes === durationMinutes &&
+        isSameRecipient(pendingShare.recipient, recipient);
+      if (isRetry) return pendingShare.id;
+      // The abandoned request may have created a share that the user never saw.
+      if (!shares.some(({ id }) => id === pendingShare.id)) this.stopShare(pendingShare.id);
+    }
+    return this.scope.device.adapters.random.createUuid();
   }
 
   private async sendStop(shareId: string): Promise<void> {
