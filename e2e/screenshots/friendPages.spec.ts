@@ -86,10 +86,6 @@ test('a walk that arrives', async ({ page, context, stack, captureScreen }) => {
   await sendPings('walk', walkId, ROUTE);
   await waitForText(page, '179 m');
   await captureScreen('friend-live');
-  await page.setViewportSize(DESKTOP);
-  await page.reload();
-  await expect(page.locator('#map').getByText('Warehouse')).toBeVisible();
-  await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots/friend-live.desktop.png') });
 
   await context.setOffline(true);
   await waitForText(page, 'This page is offline.');
@@ -101,6 +97,14 @@ test('a walk that arrives', async ({ page, context, stack, captureScreen }) => {
   await api.post(`/walks/${walkId}/arrive`);
   await waitForText(page, 'has arrived');
   await captureScreen('friend-arrived');
+});
+
+test('a walk on a desktop', async ({ page }) => {
+  await page.setViewportSize(DESKTOP);
+  await sendPings('walk', await startWalk(page), ROUTE);
+  await waitForText(page, '179 m');
+  await expect(page.locator('#map').getByText('Warehouse')).toBeVisible();
+  await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots/friend-live.desktop.png') });
 });
 
 test('an alerted walk', async ({ page, dispatch, captureScreen }) => {
