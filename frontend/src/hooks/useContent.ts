@@ -1,19 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useStore } from 'zustand';
 
+import { type ContentRefresh, useContentRefresh } from './useContentRefresh';
 import { useAppServices, useOptionalUserServices } from './useServices';
 import type { ContentBodies, ContentPath } from '../services/content/ContentService';
 import type { Site } from '../types/generated';
 
-export interface ContentResult<Body> {
+export interface ContentResult<Body> extends ContentRefresh {
   /** The stored copy; undefined until a download has succeeded. */
   body: Body | undefined;
   isLoading: boolean;
   /** Whether the latest download failed. */
   hasFailed: boolean;
-  isRefreshing: boolean;
-  /** Undefined while signed out, when only the stored copy is available. */
-  refreshContent: (() => Promise<void>) | undefined;
+  /** Whether `body` could not be written to the device. */
+  hasWriteFailed: boolean;
 }
 
 export function useContent<Path extends ContentPath>(
@@ -21,25 +21,20 @@ export function useContent<Path extends ContentPath>(
 ): ContentResult<ContentBodies[Path]> {
   const { content, publicClient } = useAppServices();
   const httpClient = useOptionalUserServices()?.scope.httpClient;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const hasWriteFailed = useStore(content.store, (state) => state.hasWriteFailed);
   // ContentSync decides when to fetch, so mounting a screen sends no request.
   const query = useQuery({
     ...content.buildQuery(path, httpClient ?? publicClient),
     enabled: false,
   });
-
-  async function refreshContent(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const refresh = useContentRefresh(() => query.refetch());
 
   return {
     body: query.data?.body,
     isLoading: query.isLoading,
     hasFailed: query.isError,
-    isRefreshing,
-    refreshContent: httpClient && refreshContent,
+    hasWriteFailed,
+    ...refresh,
   };
 }
 

@@ -32,6 +32,7 @@ export function startAppServices(adapters: DeviceAdapters, config: AppConfig): A
   });
 
   void device.content.restoreCache();
+  void device.plans.restorePlans();
   void resumeApp();
   adapters.lifecycle.onForegroundChange((isForeground) => isForeground && resumeApp());
   device.connectivity.subscribe(({ isOnline }, previous) => {

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceAdapters } from '../adapters';
 import { createHttpClient, type HttpClient } from './api/httpClient';
 import { ContentService } from './content/ContentService';
+import { PlanService } from './content/PlanService';
 import { AlarmService } from './device/AlarmService';
 import { Dialer } from './device/Dialer';
 import { PermissionService } from './device/PermissionService';
@@ -19,6 +20,7 @@ export interface DeviceServices {
   content: ContentService;
   dialer: Dialer;
   permissions: PermissionService;
+  plans: PlanService;
 }
 
 export function createDeviceServices(adapters: DeviceAdapters, config: AppConfig): DeviceServices {
@@ -35,5 +37,6 @@ export function createDeviceServices(adapters: DeviceAdapters, config: AppConfig
     content: new ContentService(publicClient, adapters.files),
     dialer: new Dialer(adapters.links),
     permissions: new PermissionService(adapters),
+    plans: new PlanService(adapters.files),
   };
 }

@@ -17,13 +17,20 @@ export function ContentStates<Body>({
   name,
   children,
 }: ContentStatesProps<Body>): ReactElement {
-  const { body, isLoading, hasFailed, refreshContent } = content;
+  const { body, isLoading, hasFailed, hasWriteFailed, refreshContent } = content;
   const isOnline = useIsOnline();
 
   if (body !== undefined) {
     return (
       <>
-        {hasFailed && (
+        {hasWriteFailed && (
+          <NoticeBanner
+            tone="warning"
+            icon="sd-card-alert"
+            message={`Couldn’t save the latest ${name} for use offline. Free up some space on this phone.`}
+          />
+        )}
+        {hasFailed && !hasWriteFailed && (
           <NoticeBanner
             tone="neutral"
             icon="cloud-off"

@@ -1,6 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type QueryFunction } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { createStore } from 'zustand/vanilla';
 
 import type { FileAdapter } from '../../adapters/files';
 import type {
@@ -48,6 +52,8 @@ export class ContentService {
     },
   });
 
+  readonly store = createStore(() => ({ hasWriteFailed: false }));
+
   private restoration: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -57,22 +63,35 @@ export class ContentService {
 
   /** Loads the cached content, and stores each later change. Never rejects. */
   async restoreCache(): Promise<void> {
-    const [, restoration] = persistQueryClient({
+    const storage = createFileStorage(this.files);
+    const options = {
       queryClient: this.queryClient,
       persister: createAsyncStoragePersister({
-        storage: createFileStorage(this.files),
+        storage: {
+          ...storage,
+          setItem: async (key, value) => {
+            const [write] = await Promise.allSettled([storage.setItem(key, value)]);
+            this.store.setState({ hasWriteFailed: write.status === 'rejected' });
+          },
+        },
         key: 'content',
         throttleTime: 0,
       }),
-      // The defaults drop content after 24 h, or after one failed refetch.
-      maxAge: Infinity,
+    };
+    // The default `maxAge` drops content after 24 h.
+    this.restoration = Promise.allSettled([
+      persistQueryClientRestore({ ...options, maxAge: Infinity }),
+    ]);
+    await this.restoration;
+    // `persistQueryClient` would not subscribe after a failed restoration.
+    persistQueryClientSubscribe({
+      ...options,
       dehydrateOptions: {
+        // The default drops content after one failed refetch.
         shouldDehydrateQuery: ({ queryKey, state }) =>
           queryKey[0] === 'content' && state.data !== undefined,
       },
     });
-    this.restoration = Promise.allSettled([restoration]);
-    await this.restoration;
   }
 
   buildQuery<Path extends ContentPath>(path: Path, httpClient: HttpClient): ContentQuery<Path> {

@@ -12,9 +12,13 @@ export class ContentSync implements UserFeature {
   constructor(private readonly scope: UserScope) {}
 
   async syncState(): Promise<void> {
-    if (Date.now() - this.refreshedAt < MIN_REFRESH_INTERVAL_MS) return;
+    // The absolute value keeps a clock that was set back from suspending refreshes.
+    if (Math.abs(Date.now() - this.refreshedAt) < MIN_REFRESH_INTERVAL_MS) return;
     const { device, httpClient } = this.scope;
-    await Promise.all(CONTENT_PATHS.map((path) => device.content.fetchContent(path, httpClient)));
+    await Promise.all([
+      ...CONTENT_PATHS.map((path) => device.content.fetchContent(path, httpClient)),
+      device.plans.refreshPlans(httpClient),
+    ]);
     this.refreshedAt = Date.now();
   }
 
