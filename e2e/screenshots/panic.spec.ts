@@ -8,7 +8,10 @@ test('an answered panic', async ({ phone, page, dispatch, captureScreen }) => {
   await phone.pauseClock();
   await phone.pressButton('Panic');
   await page.clock.runFor(1500);
+  // axe waits for zero-delay timers, which a paused clock never runs.
+  const clockInterval = setInterval(() => page.clock.runFor(1), 200);
   await captureScreen('panic-countdown');
+  clearInterval(clockInterval);
 
   await page.clock.resume();
   const { id } = await socket.waitForEvent<PanicEvent>('panic:new');

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 interface ReactFiber {
+  type: unknown;
   return: ReactFiber | null;
-  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number };
 }
 
 /** Resizes the text on screen as a phone's text size setting would. A scale of 1 undoes it. */
@@ -18,10 +19,15 @@ export async function applyTextScale(page: Page, scale: number): Promise<void> {
 
     for (const element of document.querySelectorAll('#root [dir=auto]')) {
       // react-native-web leaves the scaling props of Text out of the DOM.
-      const fiber: ReactFiber | undefined = Object.entries(element).find(([key]) =>
-        key.startsWith('__reactFiber'),
-      )?.[1];
-      const props = { ...fiber?.return?.return?.memoizedProps, ...fiber?.return?.memoizedProps };
+      const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+      let props: ReactFiber['memoizedProps'] = {};
+      for (
+        let fiber: ReactFiber | null = fiberEntry?.[1].return;
+        fiber && typeof fiber.type !== 'string';
+        fiber = fiber.return
+      ) {
+        props = { ...fiber.memoizedProps, ...props };
+      }
       if (props.allowFontScaling === false) continue;
       const factor = Math.min(fontScale, props.maxFontSizeMultiplier ?? fontScale);
       const { fontSize, lineHeight } = getComputedStyle(element);

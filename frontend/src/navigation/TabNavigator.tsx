@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +12,7 @@ import { NotificationHistoryScreen } from '../screens/alerts/NotificationHistory
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SiteMapScreen } from '../screens/map/SiteMapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ScreenFailureScreen } from '../screens/shared/ScreenFailureScreen';
 import { fontFamilies, spacing, useAppTheme } from '../theme';
 import type { TabRoutes } from '../types/navigation';
 
@@ -31,6 +33,8 @@ export function TabNavigator(): ReactElement {
   function buildTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
     return {
       headerShown: false,
+      // The bar has a fixed height, as the system's own tab bars do.
+      tabBarAllowFontScaling: false,
       tabBarHideOnKeyboard: true,
       tabBarAccessibilityLabel: name,
       tabBarActiveTintColor: colors.tones.primary.foreground,
@@ -43,7 +47,12 @@ export function TabNavigator(): ReactElement {
   }
 
   return (
-    <Tabs.Navigator screenOptions={({ route }) => buildTabOptions(route.name)}>
+    <Tabs.Navigator
+      screenOptions={({ route }) => buildTabOptions(route.name)}
+      screenLayout={({ children }) => (
+        <ErrorBoundary FallbackComponent={ScreenFailureScreen}>{children}</ErrorBoundary>
+      )}
+    >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Map" component={SiteMapScreen} />
       <Tabs.Screen name="Alerts" component={NotificationHistoryScreen} />

@@ -50,4 +50,4 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Limits on the system font scale. Headings start large, so they scale less, as native ones do. */
-export const maxFontScales = { text: 2, heading: 1.5 } as const;
+export const maxFontScales = { text: 2, heading: 1.5, screenTitle: 1.2 } as const;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { sizes, spacing } from '../../theme';
+import { maxFontScales, sizes, spacing } from '../../theme';
 
 interface ScreenHeaderProps {
   title: string;
@@ -25,11 +25,20 @@ export function ScreenHeader({
     <View style={styles.header}>
       {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} style={styles.back} />}
       <View style={styles.titles}>
-        <AppText variant={onBack ? 'header' : 'title'} numberOfLines={2}>
+        <AppText
+          variant={onBack ? 'header' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScales.screenTitle}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="detail" tone="secondary" numberOfLines={2}>
+          <AppText
+            variant="detail"
+            tone="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.heading}
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -41,7 +41,7 @@ export function HomeHeader({ showsPanicPill }: { showsPanicPill: boolean }): Rea
         {!isOnline && <StatusPill tone="warning" icon="cloud-off" label="Offline" />}
         {showsPanicPill && <PanicPill onPress={pressPanic} />}
       </View>
-      <AppText variant="title" numberOfLines={2}>
+      <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={maxFontScales.screenTitle}>
         {greeting}, {getGivenName(user.displayName)}
       </AppText>
       <Announcement message={isOnline ? null : 'You’re offline'} />

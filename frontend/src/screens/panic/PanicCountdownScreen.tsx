@@ -11,7 +11,7 @@ import { useIsOnline } from '../../hooks/useConnectivity';
 import { useDevicePermissions } from '../../hooks/useDevicePermissions';
 import { useNow } from '../../hooks/useNow';
 import { useAppServices, useUserServices } from '../../hooks/useServices';
-import { emergencyColors, spacing } from '../../theme';
+import { emergencyColors, maxFontScales, spacing } from '../../theme';
 import { PanicAlertBanner } from '../alerts/PanicAlertBanner';
 
 export function PanicCountdownScreen({ deadline }: { deadline: number }): ReactElement {
@@ -38,7 +38,12 @@ export function PanicCountdownScreen({ deadline }: { deadline: number }): ReactE
       <Announcement message="Alerting security in 3 seconds. Cancel is at the bottom of the screen." />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.heading}>
-          <AppText variant="display" tone="onFill" align="center">
+          <AppText
+            variant="display"
+            tone="onFill"
+            align="center"
+            maxFontSizeMultiplier={maxFontScales.screenTitle}
+          >
             Alerting security
           </AppText>
           <AppText tone="onFillSecondary" align="center">
