@@ -13,5 +13,5 @@ export const PING_STATUS_APPEARANCES: Record<PingStatus['kind'], PingStatusAppea
   starting: { icon: 'location-searching', tone: 'primary', label: 'Finding your location' },
   staleFix: { icon: 'gps-not-fixed', tone: 'warning', label: 'Waiting for a new position' },
   undelivered: { icon: 'cloud-off', tone: 'warning', label: 'Location isn’t getting through' },
-  locationOff: { icon: 'visibility-off', tone: 'danger', label: 'Location is off' },
+  locationOff: { icon: 'visibility-off', tone: 'danger', label: 'Not sending your location' },
 };

@@ -21,7 +21,7 @@ export function DestinationMap({ destination, ...handlers }: DestinationMapProps
   const allPoints = useContent('/map-points').body?.items;
   const sitePlan = useContent('/site-plan').body;
   const points = useMemo(
-    () => omitLabelledBuildings(allPoints ?? [], sitePlan, undefined),
+    () => omitLabelledBuildings(allPoints ?? [], sitePlan, null),
     [allPoints, sitePlan],
   );
   const position = fix && destination && formatRelativePosition(fix, destination);
