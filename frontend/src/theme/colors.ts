@@ -41,13 +41,15 @@ export interface ThemeColors {
   map: MapColors;
 }
 
-export type EmergencyStage = 'countdown' | 'live' | 'queued';
+export type EmergencyStage = 'countdown' | 'live' | 'queued' | 'allClear' | 'expired';
 
 /** Full-screen backgrounds; the same in both schemes. */
 export const emergencyColors: Record<EmergencyStage, string> = {
   countdown: '#1E0B3B',
   live: '#A51230',
   queued: '#92400E',
+  allClear: '#065F46',
+  expired: '#374151',
 };
 
 const fills: Record<Tone, string> = {
