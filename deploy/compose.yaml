@@ -57,25 +57,31 @@ services:
       - ./nginx/nginx.conf:/etc/nginx/nginx.conf:ro
       - ./certificates:/etc/nginx/certificates:ro
 
+  # When every core is busy, the lower cpu_shares of the others let a panic run first.
   priority:
     <<: *backend
     command: serve --port 8001
   sockets-1:
     <<: *backend
     command: serve --port 8002
+    cpu_shares: 256
   sockets-2:
     <<: *backend
     command: serve --port 8003
+    cpu_shares: 256
   api-1:
     <<: *backend
     command: serve --port 8004
+    cpu_shares: 64
   api-2:
     <<: *backend
     command: serve --port 8005
+    cpu_shares: 64
 
   worker:
     <<: *backend
     command: worker
+    cpu_shares: 64
     # Longer than one delivery attempt.
     stop_grace_period: 20s
 

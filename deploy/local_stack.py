@@ -31,12 +31,13 @@ PROCESS_NAMES = ["redis", *SHIPPED_PORTS, "worker", "nginx"]
 START_TIMEOUT_SECONDS = 90
 
 
-def find_free_ports(port_count: int) -> list[int]:
-    with ExitStack() as stack:
-        listeners = [
-            stack.enter_context(socket.create_server(("127.0.0.1", 0))) for _ in range(port_count)
-        ]
-        return [listener.getsockname()[1] for listener in listeners]
+def reserve_port() -> socket.socket:
+    """Keep a port from other processes while its server is starting or stopped."""
+    reservation = socket.socket()
+    reservation.bind(("127.0.0.1", 0))
+    # Lets the server bind the port too. Connections are refused until it listens.
+    reservation.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+    return reservation
 
 
 class LocalStack:
@@ -55,8 +56,8 @@ class LocalStack:
         virtual_environment: Path = Path(sys.prefix),
         process_names: Sequence[str] = PROCESS_NAMES,
     ) -> None:
-        listener_names = [name for name in PROCESS_NAMES if name != "worker"]
-        self.ports = dict(zip(listener_names, find_free_ports(len(listener_names)), strict=True))
+        self._reservations = {name: reserve_port() for name in PROCESS_NAMES if name != "worker"}
+        self.ports = {name: item.getsockname()[1] for name, item in self._reservations.items()}
         self.url = (
             f"{'https' if certificate_directory else 'http'}://127.0.0.1:{self.ports['nginx']}"
         )
@@ -95,6 +96,8 @@ class LocalStack:
     def __exit__(self, *_exception: object) -> None:
         for name in list(self.processes):
             self.stop_process(name, signal.SIGKILL)
+        for reservation in self._reservations.values():
+            reservation.close()
 
     def start_processes(self, *names: str) -> None:
         """Start those of `names` that are stopped, and return when each is ready."""

@@ -48,9 +48,13 @@ async def test_alert_reaches_the_employee_socket(connect_socket, employee, publi
 @pytest.mark.parametrize(
     ("path", "expected_pool"),
     [
-        ("/panics/current", "priority"),
-        ("/safety-timers/current", "priority"),
+        ("/panics/current", "api"),
+        ("/safety-timers/current", "api"),
+        ("/panics", "priority"),
+        ("/safety-timers", "priority"),
         ("/console/panics", "priority"),
+        ("/pings?parentType=panic", "priority"),
+        ("/pings?parentType=walk", "api"),
         ("/notifications", "api"),
     ],
 )

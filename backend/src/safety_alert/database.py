@@ -1,9 +1,10 @@
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from safety_alert.config import DatabaseSettings
+from safety_alert.stale_connections import reject_stale_connection
 
 POOL_TIMEOUT_SECONDS = 8
 
@@ -22,17 +23,18 @@ def build_engine_url(database_url: str) -> URL:
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_engine_url(settings.database_url),
         connect_args=CONNECTION_OPTIONS,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        # Without it, the first panic after a database restart fails on a stale connection.
-        pool_pre_ping=True,
         # Parameters hold coordinates and tokens, and exception messages reach the log.
         hide_parameters=True,
     )
+    # Without it, the first panic after a database restart fails on a stale connection.
+    event.listen(engine.sync_engine, "checkout", reject_stale_connection)
+    return engine
 
 
 def build_alembic_config(database_url: str) -> Config:

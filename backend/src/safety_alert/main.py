@@ -11,6 +11,7 @@ from fastapi import FastAPI
 
 from safety_alert.clock import SystemClock
 from safety_alert.config import Settings, load_settings
+from safety_alert.garbage_collection import configure_garbage_collection
 from safety_alert.jobs.delivery_publisher import DeliveryPublisher
 from safety_alert.jobs.scheduler import create_scheduler
 from safety_alert.logs import configure_logging
@@ -69,4 +70,6 @@ def create_app(
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(Runtime(load_settings(Settings), SystemClock()))
+    app = create_app(Runtime(load_settings(Settings), SystemClock()))
+    configure_garbage_collection()
+    return app

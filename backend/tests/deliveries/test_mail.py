@@ -151,3 +151,15 @@ async def test_untrusted_certificate_is_refused(send_mail, tls_mail_server, list
 
     [delivery] = await list_deliveries("mail")
     assert "certificate verify failed" in delivery["lastError"]
+
+
+async def test_worker_divides_an_emergency_mail_among_people_without_a_device(
+    publish_alert, drain_outbox, list_deliveries
+):
+    await publish_alert(severity="emergency")
+    [broadcast] = await list_deliveries("mail")
+
+    await drain_outbox()
+
+    [batch] = await list_deliveries("mail")
+    assert (broadcast["kind"], batch["kind"], batch["state"]) == ("broadcast", "bulk", "delivered")

@@ -1,5 +1,8 @@
 import pytest
+from sqlalchemy import select
 
+from safety_alert.models.deliveries import DeliveryRow
+from safety_alert.services.outbox import BROADCAST_MAIL_KIND, split_broadcast_mail
 from tests.notifications.alert_requests import (
     insert_map_point,
     insert_roster_entry,
@@ -9,8 +12,22 @@ from tests.notifications.alert_requests import (
 )
 
 
-def list_recipients(outbox):
-    return sorted(mail["recipient"] for mail in outbox.list_mails())
+@pytest.fixture
+def list_mails(runtime, outbox):
+    """Lists the mails after dividing each broadcast, as the worker does."""
+
+    async def list_mails():
+        async with runtime.begin_transaction() as transaction:
+            statement = select(DeliveryRow).filter_by(kind=BROADCAST_MAIL_KIND)
+            for row in await transaction.session.scalars(statement):
+                await split_broadcast_mail(transaction, row)
+        return outbox.list_mails()
+
+    return list_mails
+
+
+def list_recipients(mails):
+    return sorted(mail["recipient"] for mail in mails)
 
 
 @pytest.fixture
@@ -39,21 +56,21 @@ async def test_sounds_of_an_alert_its_update_and_its_all_clear(
 
 
 @pytest.mark.usefixtures("employee")
-async def test_drill_is_labelled_in_every_push_and_mail(source, outbox):
+async def test_drill_is_labelled_in_every_push_and_mail(source, outbox, list_mails):
     alert = await publish_alert(source, drill=True)
     await post_update(source, alert)
     await post_end(source, alert)
 
     titles = ["DRILL: Fire", "DRILL: Update: Fire", "DRILL: All clear: Fire"]
     assert [push["title"] for push in outbox.list_pushes()] == titles
-    assert [mail["subject"] for mail in outbox.list_mails()] == [
+    assert [mail["subject"] for mail in await list_mails()] == [
         f"[Safety Alert] {title}" for title in titles
     ]
 
 
 @pytest.mark.usefixtures("other_employee")
 async def test_emergency_is_mailed_once_to_each_person_without_a_device(
-    source, employee, database, outbox
+    source, employee, database, list_mails
 ):
     await employee.put("/me/devices", json={"token": "token", "platform": "ios"})
     for name in ("sam", "priya", "lee"):
@@ -61,49 +78,49 @@ async def test_emergency_is_mailed_once_to_each_person_without_a_device(
 
     await publish_alert(source)
 
-    assert list_recipients(outbox) == ["lee@example.com", "priya@example.com"]
+    assert list_recipients(await list_mails()) == ["lee@example.com", "priya@example.com"]
 
 
 async def test_user_without_an_email_is_mailed_at_the_roster_address(
-    source, create_user, database, outbox
+    source, create_user, database, list_mails
 ):
     await create_user(email=None, org_user_id="E1")
     insert_roster_entry(database, "Lee", "lee@example.com", "E1")
 
     await publish_alert(source)
 
-    assert list_recipients(outbox) == ["lee@example.com"]
+    assert list_recipients(await list_mails()) == ["lee@example.com"]
 
 
-async def test_deactivated_user_gets_no_mail(source, create_user, database, clock, outbox):
+async def test_deactivated_user_gets_no_mail(source, create_user, database, clock, list_mails):
     await create_user(email="lee@example.com", deactivated_at=clock.time)
     insert_roster_entry(database, "Lee", "lee@example.com")
 
     await publish_alert(source)
 
-    assert outbox.list_mails() == []
+    assert await list_mails() == []
 
 
 @pytest.mark.usefixtures("employee")
-async def test_warning_is_not_mailed(source, outbox):
+async def test_warning_is_not_mailed(source, list_mails):
     await publish_alert(source, severity="warning")
 
-    assert outbox.list_mails() == []
+    assert await list_mails() == []
 
 
 @pytest.mark.usefixtures("employee")
-async def test_all_clear_of_a_downgraded_emergency_is_mailed(source, outbox):
+async def test_all_clear_of_a_downgraded_emergency_is_mailed(source, list_mails):
     alert = await publish_alert(source)
     await post_update(source, alert, severity="info")
 
     await post_end(source, alert, allClearMessage="Go back in.")
 
-    assert outbox.list_mails()[-1]["body"] == "Go back in."
+    assert (await list_mails())[-1]["body"] == "Go back in."
 
 
 @pytest.mark.usefixtures("employee")
-async def test_mail_gives_the_instructions_and_the_assembly_point(source, database, outbox):
+async def test_mail_gives_the_instructions_and_the_assembly_point(source, database, list_mails):
     await publish_alert(source, instructions="Walk.", assemblyPointId=insert_map_point(database))
 
-    [mail] = outbox.list_mails()
+    [mail] = await list_mails()
     assert mail["body"] == "Leave now.\n\nWhat to do:\nWalk.\n\nAssembly point: North lawn"

@@ -20,11 +20,11 @@ class Outbox:
         ]
 
     def list_mails(self):
-        """Return `{recipient, subject, body}` for each recipient of each queued mail."""
+        """Return `{recipient, subject, body}` for each recipient. A broadcast has none yet."""
         return [
             {"recipient": recipient, **payload["content"]}
             for payload in self._list_payloads("mail")
-            for recipient in payload["recipients"]
+            for recipient in payload.get("recipients", [])
         ]
 
     def list_pushes(self):

@@ -8,7 +8,7 @@ from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
-from safety_alert.errors import InvalidInputError, PayloadTooLargeError
+from safety_alert.errors import InvalidInputError, PayloadTooLargeError, UnavailableError
 
 MAX_PHOTO_BYTE_COUNT = 5 * 1024 * 1024
 MAX_PIXEL_COUNT = 25_000_000
@@ -35,6 +35,8 @@ async def reencode_photo(upload: BinaryIO, field_name: str) -> bytes:
             code="photo_too_many_pixels",
         ) from None
     # Pillow raises many types for a malformed file, and their messages can quote its metadata.
+    except MemoryError:
+        raise UnavailableError(f"{field_name}: not enough memory; retry the request") from None
     except Exception:
         raise InvalidInputError(
             f"{field_name}: must be a complete JPEG file", code="photo_not_jpeg"

@@ -22,7 +22,17 @@ class DevicePlatform(StrEnum):
 
 class UserRow(Base):
     __tablename__ = "users"
-    __table_args__ = (UniqueConstraint("issuer", "org_user_id"), Index(None, "created_at", "id"))
+    __table_args__ = (
+        UniqueConstraint("issuer", "org_user_id"),
+        Index(None, "created_at", "id"),
+        Index(
+            None,
+            "display_name",
+            "email",
+            postgresql_using="gin",
+            postgresql_ops={"display_name": "gin_trgm_ops", "email": "gin_trgm_ops"},
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     issuer: Mapped[str]

@@ -14,6 +14,7 @@ BATCH_SIZE = 500
 
 
 async def reauthorize_all_sockets(hub: SocketHub) -> None:
+    hub.authenticator.invalidate_pending_results()
     for audience in (Audience.CONSOLE, Audience.EMPLOYEE):
         sockets = list(hub.principals[audience].items())
         for index in range(0, len(sockets), BATCH_SIZE):
@@ -25,6 +26,7 @@ router = SocketRouter(recovery_handlers=[reauthorize_all_sockets])
 
 @router.relay_topics(AccessTopic.CHANGED)
 async def relay_access_change(hub: SocketHub, event: RecordEvent) -> None:
+    hub.authenticator.invalidate_pending_results()
     for audience, principals in hub.principals.items():
         participants = hub.servers[audience].manager.get_participants("/", str(event.record_id))
         sockets = {
@@ -39,7 +41,7 @@ async def relay_access_change(hub: SocketHub, event: RecordEvent) -> None:
 async def _reauthorize_sockets(
     hub: SocketHub, audience: Audience, sockets: Mapping[str, Principal]
 ) -> None:
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         current_principals = await reload_principals(transaction, sockets.values())
     for socket_id, principal in sockets.items():
         current_principal = current_principals.get(principal)

@@ -40,7 +40,7 @@ router.add_command(
 async def relay_message(hub: SocketHub, event: RecordEvent) -> None:
     if event.user_id is None or not _has_recipients(hub, event):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         message = await messages.get_message(transaction, event.record_id)
     await hub.emit_to_user(event.user_id, EMPLOYEE_MESSAGE, message)
     await hub.broadcast_event(CONSOLE_MESSAGE, message)
@@ -50,7 +50,7 @@ async def relay_message(hub: SocketHub, event: RecordEvent) -> None:
 async def relay_read_receipt(hub: SocketHub, event: RecordEvent) -> None:
     if event.user_id is None or not _has_recipients(hub, event):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         receipt = await indicators.get_read_receipt(transaction, event.record_id)
     await hub.emit_to_user(event.user_id, EMPLOYEE_READ, receipt)
     await hub.broadcast_event(CONSOLE_READ, receipt)
@@ -60,7 +60,7 @@ async def relay_read_receipt(hub: SocketHub, event: RecordEvent) -> None:
 async def relay_thread(hub: SocketHub, event: RecordEvent) -> None:
     if not _has_recipients(hub, event):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         row = await threads.get_thread(transaction, event.record_id)
         console_thread = await threads.get_console_thread(transaction, row.id)
     await hub.emit_to_user(row.user_id, EMPLOYEE_THREAD, schemas.ChatThread.model_validate(row))

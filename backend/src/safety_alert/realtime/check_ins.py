@@ -13,6 +13,6 @@ CHECK_IN_NEW = router.declare_event(Audience.CONSOLE, "checkin:new", ConsoleChec
 async def relay_check_in(hub: SocketHub, event: RecordEvent) -> None:
     if not hub.has_connections(Audience.CONSOLE):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         check_in = await get_console_check_in(transaction, event.record_id)
     await hub.broadcast_event(CHECK_IN_NEW, check_in)

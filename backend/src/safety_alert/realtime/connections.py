@@ -16,17 +16,11 @@ from safety_alert.rate_limits import RateLimit
 from safety_alert.realtime.hub import Audience, SocketHub
 from safety_alert.realtime.presence import PresenceReporter
 from safety_alert.realtime.router import SocketCommand, SocketRouter
-from safety_alert.schemas.base import ApiModel, TrimmedText
-from safety_alert.services.authentication import authenticate_token
-from safety_alert.services.principals import Principal
+from safety_alert.schemas.base import ApiModel
 from safety_alert.validation import describe_validation_errors
 
 REQUIRED_ROLES = {Audience.EMPLOYEE: Role.EMPLOYEE, Audience.CONSOLE: Role.DISPATCHER}
 COMMAND_RATE_LIMIT = RateLimit("socket events", per_minute=1200)
-
-
-class Handshake(ApiModel):
-    token: TrimmedText
 
 
 def register_socket_handlers(
@@ -46,7 +40,7 @@ def _register_connection_handlers(
 
     async def handle_connect(socket_id: str, _environ: object, auth: object = None) -> None:
         try:
-            principal = await _authenticate_handshake(hub, auth)
+            principal = await hub.authenticator.authenticate_handshake(auth)
             principal.require_any_role(REQUIRED_ROLES[audience])
         except Exception as exception:
             error = translate_exception(exception)
@@ -63,15 +57,6 @@ def _register_connection_handlers(
 
     server.on("connect", handle_connect)
     server.on("disconnect", handle_disconnect)
-
-
-async def _authenticate_handshake(hub: SocketHub, auth: object) -> Principal:
-    try:
-        handshake = Handshake.model_validate(auth)
-    except ValidationError:
-        raise UnauthenticatedError("auth.token is required") from None
-    async with hub.runtime.begin_transaction() as transaction:
-        return await authenticate_token(transaction, handshake.token)
 
 
 async def _handle_command(

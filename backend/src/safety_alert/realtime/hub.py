@@ -8,6 +8,8 @@ from uuid import UUID
 
 import socketio
 
+from safety_alert.realtime.client_manager import IndexedClientManager
+from safety_alert.realtime.handshakes import HandshakeAuthenticator
 from safety_alert.runtime import Runtime
 from safety_alert.schemas.base import ApiModel
 from safety_alert.services.principals import Principal
@@ -39,6 +41,7 @@ class SocketHub:
         self.servers = {
             audience: socketio.AsyncServer(
                 async_mode="asgi",
+                client_manager=IndexedClientManager(),
                 transports=["websocket"],
                 cors_allowed_origins=list(allowed_origins),
                 max_http_buffer_size=MAX_MESSAGE_BYTE_COUNT,
@@ -51,6 +54,7 @@ class SocketHub:
         self.principals: dict[Audience, dict[str, Principal]] = {
             audience: {} for audience in Audience
         }
+        self.authenticator = HandshakeAuthenticator(runtime)
 
     def has_connections(self, audience: Audience) -> bool:
         return bool(self.principals[audience])
@@ -62,7 +66,8 @@ class SocketHub:
 
     async def broadcast_event(self, event: SocketEvent[PayloadT], payload: PayloadT) -> None:
         """Emit to every socket of the event's audience."""
-        await self.servers[event.audience].emit(event.name, payload.model_dump(mode="json"))
+        manager: IndexedClientManager = self.servers[event.audience].manager
+        await manager.broadcast_event(event.name, payload.model_dump(mode="json"))
 
     async def emit_to_user(
         self, user_id: UUID, event: SocketEvent[PayloadT], payload: PayloadT

@@ -25,7 +25,7 @@ EVENTS_BY_TOPIC = {
 async def relay_notification(hub: SocketHub, event: RecordEvent) -> None:
     if not any(hub.has_connections(audience) for audience in Audience):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         row = await get_notification(transaction, event.record_id)
     notification = Notification.model_validate(row)
     for socket_event in EVENTS_BY_TOPIC[event.topic]:

@@ -21,7 +21,7 @@ EMPLOYEE_UPDATE = router.declare_event(Audience.EMPLOYEE, "panic:update", PanicE
 async def relay_panic(hub: SocketHub, event: RecordEvent) -> None:
     if not hub.has_connections(Audience.CONSOLE) and not hub.has_user(event.user_id):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         panic = await find_panic(transaction.session, event.record_id)
     console_event = CONSOLE_NEW if event.topic == PanicTopic.RAISED else CONSOLE_UPDATE
     await hub.broadcast_event(console_event, ConsolePanicEvent.model_validate(panic))

@@ -17,7 +17,7 @@ CONSOLE_PING = router.declare_event(Audience.CONSOLE, "panic:ping", LocationPing
 async def relay_panic_ping(hub: SocketHub, event: RecordEvent) -> None:
     if not hub.has_connections(Audience.CONSOLE):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         row = await find_panic_ping(transaction.session, event.record_id, event.user_id)
     ping = LocationPing.model_validate(row)
     await hub.broadcast_event(CONSOLE_PING, ping)

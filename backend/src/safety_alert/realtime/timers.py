@@ -15,7 +15,7 @@ CONSOLE_UPDATE = router.declare_event(Audience.CONSOLE, "timer:update", ConsoleS
 async def relay_timer(hub: SocketHub, event: RecordEvent) -> None:
     if not hub.has_connections(Audience.CONSOLE) and not hub.has_user(event.user_id):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         timer = await find_timer(transaction.session, event.record_id)
     if timer is not None:
         await hub.emit_to_user(timer.user_id, EMPLOYEE_UPDATE, build_timer(timer, transaction.now))

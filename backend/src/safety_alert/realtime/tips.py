@@ -15,7 +15,7 @@ CONSOLE_TIP_UPDATE = router.declare_event(Audience.CONSOLE, "tip:update", Consol
 async def relay_tip(hub: SocketHub, event: RecordEvent) -> None:
     if not (hub.has_connections(Audience.CONSOLE) or hub.has_user(event.user_id)):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         row = await get_tip(transaction, event.record_id)
     if event.topic == TipTopic.CREATED:
         await hub.broadcast_event(CONSOLE_TIP_NEW, build_console_tip(row))

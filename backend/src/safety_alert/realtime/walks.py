@@ -16,7 +16,7 @@ CONSOLE_UPDATE = router.declare_event(Audience.CONSOLE, "walk:update", ConsoleFr
 async def relay_walk(hub: SocketHub, event: RecordEvent) -> None:
     if not hub.has_connections(Audience.CONSOLE) and not hub.has_user(event.user_id):
         return
-    async with hub.runtime.begin_transaction() as transaction:
+    async with hub.runtime.begin_read() as transaction:
         walk = await find_walk(transaction.session, event.record_id)
     if walk is not None:
         await hub.emit_to_user(walk.user_id, EMPLOYEE_UPDATE, build_friend_walk(transaction, walk))

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.chat import ChatMessageRow, ChatThreadRow, SenderRole
@@ -14,6 +14,10 @@ SORT_COLUMNS = (ChatMessageRow.sent_at, ChatMessageRow.id)
 IS_UNREAD = ChatMessageRow.read_at.is_(None)
 IS_FROM_USER = ChatMessageRow.sender_role == SenderRole.USER
 IS_FROM_DISPATCH = ChatMessageRow.sender_role == SenderRole.DISPATCHER
+
+_COUNT_UNREAD_BY_USER = select(func.count()).where(
+    ChatMessageRow.user_id == bindparam("user_id"), IS_FROM_DISPATCH, IS_UNREAD
+)
 
 
 async def find_message(session: AsyncSession, message_id: UUID) -> ChatMessageRow | None:
@@ -63,9 +67,7 @@ async def find_last_messages(
 
 
 async def count_unread_by_user(session: AsyncSession, user_id: UUID) -> int:
-    result = await session.execute(
-        select(func.count()).where(ChatMessageRow.user_id == user_id, IS_FROM_DISPATCH, IS_UNREAD)
-    )
+    result = await session.execute(_COUNT_UNREAD_BY_USER, {"user_id": user_id})
     return result.scalar_one()
 
 

@@ -1,11 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.chat import ChatThreadRow, ChatThreadState
 from safety_alert.repositories.pagination import RowPage, fetch_page
 from safety_alert.schemas.chat import ChatThreadQuery
+
+_SELECT_OPEN_THREAD = select(ChatThreadRow).filter_by(
+    user_id=bindparam("user_id"), state=ChatThreadState.OPEN
+)
 
 
 async def find_thread(session: AsyncSession, thread_id: UUID) -> ChatThreadRow | None:
@@ -13,11 +17,7 @@ async def find_thread(session: AsyncSession, thread_id: UUID) -> ChatThreadRow |
 
 
 async def find_open_thread(session: AsyncSession, user_id: UUID) -> ChatThreadRow | None:
-    return await session.scalar(
-        select(ChatThreadRow).where(
-            ChatThreadRow.user_id == user_id, ChatThreadRow.state == ChatThreadState.OPEN
-        )
-    )
+    return await session.scalar(_SELECT_OPEN_THREAD, {"user_id": user_id})
 
 
 async def list_threads(session: AsyncSession, query: ChatThreadQuery) -> RowPage[ChatThreadRow]:

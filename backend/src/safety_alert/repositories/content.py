@@ -3,7 +3,7 @@ from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import Uuid, any_, delete, func, literal, select, text
+from sqlalchemy import Uuid, any_, bindparam, delete, func, literal, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, undefer
@@ -32,9 +32,11 @@ SORT_COLUMNS: dict[type[ContentRow], list[InstrumentedAttribute[Any]]] = {
     RosterEntryRow: [RosterEntryRow.display_name],
 }
 
+_SELECT_VERSION = select(ContentVersionRow.version).filter_by(kind=bindparam("kind"))
+
 
 async def get_content_version(session: AsyncSession, kind: ContentKind) -> UUID | None:
-    return await session.scalar(select(ContentVersionRow.version).filter_by(kind=kind))
+    return await session.scalar(_SELECT_VERSION, {"kind": kind})
 
 
 async def renew_content_version(session: AsyncSession, kind: ContentKind) -> None:

@@ -14,6 +14,8 @@ from safety_alert.schemas.base import PageQuery
 
 EMPTY_FEED_REVISION = UUID(int=0)
 
+_SELECT_FEED_REVISION = select(NotificationFeedRow.revision)
+
 
 async def lock_notifications(session: AsyncSession) -> None:
     """Serialise the transactions that publish or change alerts. Blocks no read or check-in."""
@@ -51,7 +53,7 @@ async def claim_expired_notifications(
 
 
 async def get_feed_revision(session: AsyncSession) -> UUID:
-    return await session.scalar(select(NotificationFeedRow.revision)) or EMPTY_FEED_REVISION
+    return await session.scalar(_SELECT_FEED_REVISION) or EMPTY_FEED_REVISION
 
 
 async def replace_feed_revision(session: AsyncSession) -> None:

@@ -2,8 +2,9 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from safety_alert.models.panics import PanicRow, PanicTriggerRow
 from safety_alert.repositories.pagination import RowPage, fetch_page
@@ -13,19 +14,22 @@ ESCALATION_BATCH_SIZE = 100
 
 # Pings update the row without the ORM, so a loaded instance can be stale.
 _SELECT_PANICS = select(PanicRow).execution_options(populate_existing=True)
+_SELECT_OPEN_PANIC = _SELECT_PANICS.filter_by(user_id=bindparam("user_id"), resolved_at=None)
+_SELECT_PANIC_BY_TRIGGER = (
+    _SELECT_PANICS.join(PanicRow.triggers)
+    .where(PanicTriggerRow.id == bindparam("trigger_id"))
+    .options(joinedload(PanicRow.triggers))
+)
 
 
 async def find_panic(session: AsyncSession, trigger_id: UUID) -> PanicRow | None:
     """Find a panic by its own id, or by the id of a trigger that joined it."""
-    return await session.scalar(
-        _SELECT_PANICS.join(PanicRow.triggers).where(PanicTriggerRow.id == trigger_id)
-    )
+    rows = await session.scalars(_SELECT_PANIC_BY_TRIGGER, {"trigger_id": trigger_id})
+    return rows.unique().one_or_none()
 
 
 async def find_open_panic(session: AsyncSession, user_id: UUID) -> PanicRow | None:
-    return await session.scalar(
-        _SELECT_PANICS.where(PanicRow.user_id == user_id, PanicRow.resolved_at.is_(None))
-    )
+    return await session.scalar(_SELECT_OPEN_PANIC, {"user_id": user_id})
 
 
 async def list_panics(session: AsyncSession, query: OpenFilterQuery) -> RowPage[PanicRow]:

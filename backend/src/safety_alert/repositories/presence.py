@@ -1,11 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, or_, select
+from sqlalchemy import bindparam, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.presence import DispatchLeaseRow
+
+_HAS_CURRENT_LEASE = select(exists().where(DispatchLeaseRow.expires_at > bindparam("now")))
 
 
 async def upsert_lease(session: AsyncSession, process_id: UUID, expires_at: datetime) -> None:
@@ -27,4 +29,4 @@ async def delete_own_and_expired_leases(
 
 
 async def has_current_lease(session: AsyncSession, now: datetime) -> bool:
-    return bool(await session.scalar(select(exists().where(DispatchLeaseRow.expires_at > now))))
+    return bool(await session.scalar(_HAS_CURRENT_LEASE, {"now": now}))

@@ -2,25 +2,24 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.accounts import UserSessionRow
 
-
-def _select_by_token(token_hash: str) -> Select[UserSessionRow]:
-    return select(UserSessionRow).where(
-        (UserSessionRow.refresh_token_hash == token_hash)
-        | (UserSessionRow.previous_token_hash == token_hash)
-    )
+_SELECT_BY_TOKEN = select(UserSessionRow).where(
+    (UserSessionRow.refresh_token_hash == bindparam("token_hash"))
+    | (UserSessionRow.previous_token_hash == bindparam("token_hash"))
+)
+_LOCK_BY_TOKEN = _SELECT_BY_TOKEN.with_for_update()
 
 
 async def find_session_by_token(session: AsyncSession, token_hash: str) -> UserSessionRow | None:
-    return await session.scalar(_select_by_token(token_hash))
+    return await session.scalar(_SELECT_BY_TOKEN, {"token_hash": token_hash})
 
 
 async def lock_session_by_token(session: AsyncSession, token_hash: str) -> UserSessionRow | None:
-    return await session.scalar(_select_by_token(token_hash).with_for_update())
+    return await session.scalar(_LOCK_BY_TOKEN, {"token_hash": token_hash})
 
 
 async def lock_session(session: AsyncSession, session_id: UUID) -> UserSessionRow | None:

@@ -2,10 +2,17 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.shares import ShareRow
+
+_SELECT_ACTIVE_SHARES = (
+    select(ShareRow)
+    .where(ShareRow.user_id == bindparam("user_id"))
+    .where(ShareRow.expires_at > bindparam("now"), ~ShareRow.revoked)
+    .order_by(ShareRow.created_at.desc(), ShareRow.id)
+)
 
 
 async def find_share(session: AsyncSession, share_id: UUID) -> ShareRow | None:
@@ -19,9 +26,4 @@ async def find_share_by_token(session: AsyncSession, token: str) -> ShareRow | N
 async def list_active_shares(
     session: AsyncSession, user_id: UUID, now: datetime
 ) -> Sequence[ShareRow]:
-    rows = await session.scalars(
-        select(ShareRow)
-        .where(ShareRow.user_id == user_id, ShareRow.expires_at > now, ~ShareRow.revoked)
-        .order_by(ShareRow.created_at.desc(), ShareRow.id)
-    )
-    return rows.all()
+    return (await session.scalars(_SELECT_ACTIVE_SHARES, {"user_id": user_id, "now": now})).all()

@@ -4,4 +4,7 @@ from safety_alert.models.site import SiteRow
 
 
 async def get_site(session: AsyncSession) -> SiteRow:
-    return await session.get_one(SiteRow, 1)
+    site = await session.get_one(SiteRow, 1)
+    # The identity map is weak. This reference saves a panic from loading the row again.
+    session.info["site"] = site
+    return site

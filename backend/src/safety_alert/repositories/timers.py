@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -14,6 +14,7 @@ from safety_alert.schemas.panics import OpenFilterQuery
 EXPIRY_BATCH_SIZE = 50
 
 _SELECT_OPEN_TIMERS = select(TimerRow).where(TimerRow.ended_at.is_(None))
+_SELECT_USER_TIMER = _SELECT_OPEN_TIMERS.where(TimerRow.user_id == bindparam("user_id"))
 
 
 async def find_timer(session: AsyncSession, timer_id: UUID) -> TimerRow | None:
@@ -22,7 +23,7 @@ async def find_timer(session: AsyncSession, timer_id: UUID) -> TimerRow | None:
 
 async def find_open_timer(session: AsyncSession, user_id: UUID) -> TimerRow | None:
     """Also returns an overdue timer that has not raised its panic yet."""
-    return await session.scalar(_SELECT_OPEN_TIMERS.where(TimerRow.user_id == user_id))
+    return await session.scalar(_SELECT_USER_TIMER, {"user_id": user_id})
 
 
 async def list_timers(session: AsyncSession, query: OpenFilterQuery) -> RowPage[TimerRow]:

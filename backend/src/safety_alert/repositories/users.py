@@ -1,14 +1,33 @@
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.accounts import UserRow, UserSessionRow
 from safety_alert.repositories.pagination import RowPage, fetch_page
 from safety_alert.schemas.accounts import UserQuery
+
+
+class SessionUser(NamedTuple):
+    """The columns of `users` that authentication needs."""
+
+    id: UUID
+    display_name: str
+    granted_roles: list[str]
+    group_roles: list[str]
+
+
+_USERS, _SESSIONS = UserRow.__table__, UserSessionRow.__table__
+# Every request runs it, so it is built once and bypasses the ORM.
+_SELECT_SESSION_USER = (
+    select(*_USERS.c[SessionUser._fields])
+    .join(_SESSIONS)
+    .where(_SESSIONS.c.id == bindparam("session_id"), _USERS.c.deactivated_at.is_(None))
+)
 
 
 async def find_user(session: AsyncSession, user_id: UUID) -> UserRow | None:
@@ -25,12 +44,12 @@ async def find_and_lock_user(session: AsyncSession, user_id: UUID) -> UserRow | 
     return await session.get(UserRow, user_id, with_for_update={"key_share": True})
 
 
-async def find_active_user_by_session(session: AsyncSession, session_id: UUID) -> UserRow | None:
-    return await session.scalar(
-        select(UserRow)
-        .join(UserSessionRow)
-        .where(UserSessionRow.id == session_id, UserRow.deactivated_at.is_(None))
-    )
+async def find_active_user_by_session(
+    session: AsyncSession, session_id: UUID
+) -> SessionUser | None:
+    connection = await session.connection()
+    row = (await connection.execute(_SELECT_SESSION_USER, {"session_id": session_id})).first()
+    return None if row is None else SessionUser(*row)
 
 
 async def map_active_users_by_session(

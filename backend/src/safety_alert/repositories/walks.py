@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.walks import WalkRow
@@ -14,6 +14,9 @@ EXPIRY_BATCH_SIZE = 200
 # Pings update the row without the ORM, so a loaded instance can be stale.
 _SELECT_WALKS = select(WalkRow).execution_options(populate_existing=True)
 _SELECT_OPEN_WALKS = _SELECT_WALKS.where(WalkRow.ended_at.is_(None))
+_SELECT_USER_WALK = _SELECT_OPEN_WALKS.where(WalkRow.user_id == bindparam("user_id"))
+_SELECT_UNEXPIRED_WALK = _SELECT_USER_WALK.where(WalkRow.expires_at > bindparam("now"))
+_LOCK_USER_WALK = _SELECT_USER_WALK.with_for_update(of=WalkRow, key_share=True)
 
 
 async def find_walk(session: AsyncSession, walk_id: UUID) -> WalkRow | None:
@@ -25,18 +28,12 @@ async def find_walk_by_token(session: AsyncSession, token: str) -> WalkRow | Non
 
 
 async def find_open_walk(session: AsyncSession, user_id: UUID, now: datetime) -> WalkRow | None:
-    return await session.scalar(
-        _SELECT_OPEN_WALKS.where(WalkRow.user_id == user_id, WalkRow.expires_at > now)
-    )
+    return await session.scalar(_SELECT_UNEXPIRED_WALK, {"user_id": user_id, "now": now})
 
 
 async def lock_open_walk(session: AsyncSession, user_id: UUID) -> WalkRow | None:
     """Also returns an overdue walk whose expiry has not been stored yet."""
-    return await session.scalar(
-        _SELECT_OPEN_WALKS.where(WalkRow.user_id == user_id).with_for_update(
-            of=WalkRow, key_share=True
-        )
-    )
+    return await session.scalar(_LOCK_USER_WALK, {"user_id": user_id})
 
 
 async def list_walks(

@@ -27,8 +27,11 @@ async def get_runtime(request: Request) -> Runtime:
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def begin_transaction(runtime: CurrentRuntime) -> AsyncIterator[Transaction]:
-    async with runtime.begin_transaction() as transaction:
+async def begin_transaction(request: Request) -> AsyncIterator[Transaction]:
+    runtime = await get_runtime(request)
+    # Only under /console does a GET write: it audits who saw a position or a roll call.
+    is_read = request.method == "GET" and not request.scope["path"].startswith("/console")
+    async with runtime.begin_read() if is_read else runtime.begin_transaction() as transaction:
         yield transaction
 
 

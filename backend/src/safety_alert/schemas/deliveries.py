@@ -12,7 +12,7 @@ class Delivery(ApiModel):
     """For a webhook, the value of the `webhook-id` header."""
     channel: DeliveryChannel
     kind: str
-    """A webhook's event type, a push's `data.kind`, or `onCall` or `bulk` for mail."""
+    """A webhook's event type, a push's `data.kind`, or a mail's `onCall`, `broadcast` or `bulk`."""
     webhook_id: UUID | None
     state: DeliveryState
     attempt_count: int

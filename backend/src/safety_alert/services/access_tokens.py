@@ -1,5 +1,5 @@
 import time
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -10,6 +10,8 @@ from safety_alert.errors import UnauthenticatedError
 
 ALGORITHM = "HS256"
 AUDIENCE = "safety-alert"
+DECODED_TOKEN_CACHE_SIZE = 4096
+INVALID_TOKEN_MESSAGE = "access token is invalid or expired"
 
 
 def issue_access_token(settings: Settings, user_id: UUID, session_id: UUID) -> str:
@@ -21,17 +23,26 @@ def issue_access_token(settings: Settings, user_id: UUID, session_id: UUID) -> s
 
 def verify_access_token(settings: Settings, token: str) -> UUID:
     """Return the session id of a valid access token."""
+    session_id, expires_at = _decode_access_token(settings.jwt_secret, token)
+    if expires_at <= time.time():
+        raise UnauthenticatedError(INVALID_TOKEN_MESSAGE)
+    return session_id
+
+
+# A phone sends one token many times. Revocation is unaffected: it is a database lookup.
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def _decode_access_token(secret: SecretStr, token: str) -> tuple[UUID, int]:
     try:
         claims = jwt.decode(
             token,
-            _load_signing_key(settings.jwt_secret),
+            _load_signing_key(secret),
             [ALGORITHM],
             audience=AUDIENCE,
             options={"require": ["exp", "sid"]},
         )
     except jwt.InvalidTokenError:
-        raise UnauthenticatedError("access token is invalid or expired") from None
-    return UUID(claims["sid"])
+        raise UnauthenticatedError(INVALID_TOKEN_MESSAGE) from None
+    return UUID(claims["sid"]), claims["exp"]
 
 
 @cache

@@ -22,7 +22,7 @@ from safety_alert.runtime import Runtime, Transaction
 from safety_alert.schemas.outbox import MailPayload
 from safety_alert.services import push_deliveries
 from safety_alert.services.events import publish_event
-from safety_alert.services.outbox import DeliveryTopic
+from safety_alert.services.outbox import BROADCAST_MAIL_KIND, DeliveryTopic, split_broadcast_mail
 
 logger = logging.getLogger(__name__)
 
@@ -69,6 +69,9 @@ async def _prepare_attempt(
     if row.webhook_id is not None:
         webhook = await get_webhook(transaction.session, row.webhook_id)
         return partial(send_webhook, client, webhook.url, webhook.secret, row.id, row.payload)
+    if row.kind == BROADCAST_MAIL_KIND:
+        await split_broadcast_mail(transaction, row)
+        return None
     if row.channel is DeliveryChannel.MAIL:
         payload = MailPayload.model_validate(row.payload)
         return partial(send_mail, transaction.settings, row.id, row.created_at, payload)

@@ -1,12 +1,11 @@
 """Composes and enqueues the push and the mail for each change to an alert."""
 
 from safety_alert.models.notifications import NotificationRow, NotificationUpdateRow, Severity
-from safety_alert.repositories.notification_recipients import list_emails_without_device
 from safety_alert.repositories.notifications import find_assembly_point_name
 from safety_alert.repositories.site import get_site
 from safety_alert.runtime import Transaction
 from safety_alert.schemas.outbox import MailContent, PushContent, PushData
-from safety_alert.services.outbox import enqueue_broadcast_push, enqueue_mail
+from safety_alert.services.outbox import enqueue_broadcast_mail, enqueue_broadcast_push
 
 DEFAULT_ALL_CLEAR_MESSAGE = "This alert has ended."
 
@@ -62,7 +61,7 @@ async def _enqueue_messages(
     await enqueue_broadcast_push(transaction, push)
     if notification.has_been_emergency:
         mail = await _build_mail(transaction, notification, push)
-        await enqueue_mail(transaction, await list_emails_without_device(transaction.session), mail)
+        await enqueue_broadcast_mail(transaction, mail)
 
 
 async def _build_mail(

@@ -10,6 +10,7 @@ from pydantic_core import to_jsonable_python
 
 from safety_alert.batches import split_into_batches
 from safety_alert.models.deliveries import DeliveryChannel, DeliveryRow, WebhookEventType
+from safety_alert.repositories.notification_recipients import list_emails_without_device
 from safety_alert.repositories.site import get_site
 from safety_alert.repositories.webhooks import list_subscribed_webhook_ids
 from safety_alert.runtime import Transaction
@@ -25,6 +26,7 @@ DELIVERY_LIFETIMES = {
 }
 # RFC 5321 requires a server to accept 100 recipients per message.
 MAIL_BATCH_SIZE = 50
+BROADCAST_MAIL_KIND = "broadcast"
 BATCHABLE_ADDRESS_PATTERN = re.compile(r"[\w+'-]+(\.[\w+'-]+)*@[\w-]+(\.[\w-]+)*", re.ASCII)
 
 
@@ -47,6 +49,20 @@ async def enqueue_mail(
     transaction: Transaction, recipients: Iterable[str], content: MailContent
 ) -> None:
     await _enqueue_mail_batches(transaction, "bulk", recipients, content)
+
+
+async def enqueue_broadcast_mail(transaction: Transaction, content: MailContent) -> None:
+    """Add one row for everyone whom no push reaches. Listing them here would delay the alert."""
+    if transaction.settings.smtp_url is not None:
+        row = _build_row(transaction, DeliveryChannel.MAIL, BROADCAST_MAIL_KIND, content)
+        await add_deliveries(transaction, [row])
+
+
+async def split_broadcast_mail(transaction: Transaction, row: DeliveryRow) -> None:
+    """Replace `row` with one delivery per batch of recipients."""
+    recipients = await list_emails_without_device(transaction.session)
+    await transaction.session.delete(row)
+    await enqueue_mail(transaction, recipients, MailContent.model_validate(row.payload))
 
 
 async def enqueue_on_call_mail(transaction: Transaction, content: MailContent) -> None:

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from safety_alert.errors import ForbiddenError
 from safety_alert.models.accounts import Role, UserRow
+from safety_alert.repositories.users import SessionUser
 
 
 @dataclass(frozen=True, slots=True)
@@ -22,5 +23,5 @@ class Principal:
             raise ForbiddenError(f"requires role {' or '.join(roles)}")
 
 
-def get_user_roles(user: UserRow) -> frozenset[Role]:
+def get_user_roles(user: UserRow | SessionUser) -> frozenset[Role]:
     return frozenset(map(Role, [Role.EMPLOYEE, *user.granted_roles, *user.group_roles]))
