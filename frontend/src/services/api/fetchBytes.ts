@@ -1,0 +1,17 @@
+import { type AxiosRequestConfig, HttpStatusCode } from 'axios';
+
+import type { HttpClient } from './httpClient';
+
+export async function fetchBytes(
+  httpClient: HttpClient,
+  request: AxiosRequestConfig,
+): Promise<Uint8Array> {
+  const { data } = await httpClient<ArrayBuffer>({
+    ...request,
+    responseType: 'arraybuffer',
+    // The client recognises a refusal, such as an expired access token, by its JSON body.
+    transformResponse: (body: ArrayBuffer, _headers, status) =>
+      status === HttpStatusCode.Ok ? body : JSON.parse(new TextDecoder().decode(body)),
+  });
+  return new Uint8Array(data);
+}
