@@ -3,8 +3,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { MapContent } from './paneProps';
 import { MapPane } from './MapPane';
+import type { MapContent } from './paneProps';
 import { PointListPane } from './PointListPane';
 import { PanicPill, ScreenHeader } from '../../components/common';
 import { MapFilterBar } from '../../components/map/MapFilterBar';
