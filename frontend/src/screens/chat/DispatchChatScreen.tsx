@@ -1,3 +1,19 @@
-export function DispatchChatScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { ChatComposer } from './ChatComposer';
+import { ChatHeader } from './ChatHeader';
+import { ChatMessages } from './ChatMessages';
+import { TypingIndicator } from '../../components/chat/TypingIndicator';
+import { ScreenLayout } from '../../components/common';
+import { useIsDispatcherTyping, useReadReceipts } from '../../hooks/useChat';
+
+export function DispatchChatScreen(): ReactElement {
+  const isDispatcherTyping = useIsDispatcherTyping();
+  useReadReceipts();
+  return (
+    <ScreenLayout scrollable={false} header={<ChatHeader />} footer={<ChatComposer />}>
+      <ChatMessages />
+      {isDispatcherTyping && <TypingIndicator />}
+    </ScreenLayout>
+  );
 }
