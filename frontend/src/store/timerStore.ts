@@ -26,6 +26,7 @@ export const INITIAL_TIMER_STATE: StoredTimerState = {
 /** Times are epoch milliseconds on the phone's clock. */
 interface BaseOperation {
   timerId: string;
+  requestedAt: number;
   /** The earliest time at which the server can raise a panic, whatever became of this request. */
   endsAt: number;
 }

@@ -1,6 +1,6 @@
 import type { SafetyTimer } from '../types/generated';
 
-export const MAX_REMINDER_LEAD_MS = 300_000;
+const MAX_REMINDER_LEAD_MS = 300_000;
 
 /** Includes every extension. */
 export function getTimerDurationMs({ startedAt, expiresAt }: SafetyTimer): number {
@@ -8,6 +8,6 @@ export function getTimerDurationMs({ startedAt, expiresAt }: SafetyTimer): numbe
 }
 
 /** Returns how long before the end the user is reminded: 5 minutes, or half of a short timer. */
-export function getReminderLeadMs(timer: SafetyTimer): number {
-  return Math.min(MAX_REMINDER_LEAD_MS, getTimerDurationMs(timer) / 2);
+export function getReminderLeadMs(durationMs: number): number {
+  return Math.min(MAX_REMINDER_LEAD_MS, durationMs / 2);
 }

@@ -27,7 +27,7 @@ function formatStatus(item: ChatItem): string {
     case 'retrying':
       return 'Not sent';
     case 'refused':
-      return `Not accepted: ${item.reason}`;
+      return 'Can’t be sent as written';
   }
 }
 

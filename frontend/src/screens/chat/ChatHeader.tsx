@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NoticeBanner } from '../../components/common';
+import { ActionButton } from '../../components/common';
 import { useIsDispatchOnline, useIsOnline } from '../../hooks/useConnectivity';
 import { useSecurityCall } from '../../hooks/useDialer';
 import { spacing } from '../../theme';
@@ -21,12 +21,14 @@ export function ChatHeader(): ReactElement {
   return (
     <>
       <AppHeader title="Dispatch" subtitle={formatDispatchStatus(isOnline, isDispatchOnline)} />
-      {(!isOnline || isDispatchOnline === false) && (
-        <NoticeBanner
-          icon={isOnline ? 'schedule' : 'cloud-off'}
-          title={isOnline ? 'No one can reply now.' : 'You’re offline.'}
-          message="Call if it’s urgent."
-          action={callSecurity && { label: 'Call', icon: 'call', onPress: callSecurity }}
+      {(!isOnline || isDispatchOnline === false) && callSecurity && (
+        <ActionButton
+          compact
+          variant="tinted"
+          tone="warning"
+          icon="call"
+          label="Urgent? Call security"
+          onPress={callSecurity}
           style={styles.prompt}
         />
       )}

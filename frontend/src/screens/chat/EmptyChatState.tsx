@@ -33,7 +33,7 @@ export function EmptyChatState(): ReactElement {
         <StateMessage
           icon="forum"
           title="Message site security"
-          message="Tell a dispatcher what’s happening and where you are. In an emergency, press Panic."
+          message="Say what’s happening and where you are. In an emergency, press Panic."
         />
       );
   }

@@ -28,7 +28,7 @@ const DIAL_TO_WINDOW_HEIGHT_RATIO = 0.31;
 export function RunningTimerScreen({ stage }: TimerStageProps<'running'>): ReactElement {
   const { timer, endsAt, operation } = stage;
   const timerService = useUserServices().timer;
-  const { isSending } = useTimerDelivery();
+  const { isSending, hasFailed } = useTimerDelivery();
   const { height: windowHeight } = useWindowDimensions();
   const remainingSeconds = useRemainingSeconds(endsAt);
   const isOverdue = remainingSeconds === 0;
@@ -39,7 +39,7 @@ export function RunningTimerScreen({ stage }: TimerStageProps<'running'>): React
       header={<AppHeader title="Safety Timer" subtitle={isOverdue ? 'Time’s up' : 'Running'} />}
       footer={
         <>
-          {!isOverdue && (
+          {!isOverdue && !hasFailed && (
             <ExtendButtons
               remainingSeconds={remainingSeconds}
               disabled={operation !== undefined}

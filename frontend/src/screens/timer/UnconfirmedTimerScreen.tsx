@@ -23,7 +23,7 @@ const STATUS_TEXTS = {
     message: 'The security system couldn’t be reached. Try again when you have a signal.',
   },
   cancelling: {
-    title: 'Cancellation not confirmed',
+    title: 'Not cancelled yet',
     message: 'The app keeps trying while it’s open, to make sure no timer is left running.',
   },
 };
@@ -70,7 +70,7 @@ export function UnconfirmedTimerScreen({
     >
       {hasFailed && (
         <AppText variant="detail" tone="secondary" align="center">
-          {`If the timer did get through, it can alert security from ${formatClockTime(endsAt)}.`}
+          {`If it did start, it can alert security from ${formatClockTime(endsAt)}.`}
         </AppText>
       )}
     </OutcomeLayout>

@@ -19,6 +19,9 @@ export class TypingStatus {
     realtime.onEvent('chat:message', ({ senderRole }) => {
       if (senderRole === 'dispatcher') this.clearIndicator();
     });
+    realtime.store.subscribe(({ isConnected }) => {
+      if (!isConnected) this.clearIndicator();
+    });
   }
 
   reportUserTyping(): void {

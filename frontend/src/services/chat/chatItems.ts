@@ -18,9 +18,10 @@ export function buildQueueItems(
   entries: QueueEntry<ChatSendCommand>[],
   status: QueuedMessageStatus,
 ): ChatItem[] {
-  return entries.map(({ payload, refusal }) =>
-    refusal ? { ...payload, status: 'refused', reason: refusal.message } : { ...payload, status },
-  );
+  return entries.map(({ payload, refusal }) => ({
+    ...payload,
+    status: refusal ? 'refused' : status,
+  }));
 }
 
 /** The queue is ordered, so a failed attempt also delays every message after it. */

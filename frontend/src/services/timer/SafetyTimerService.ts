@@ -80,6 +80,7 @@ export class SafetyTimerService implements UserFeature {
       timerId: this.scope.device.adapters.random.createUuid(),
       durationMinutes,
       note,
+      requestedAt: Date.now(),
       endsAt: Date.now() + minutesToMilliseconds(durationMinutes),
       retryUntil: Date.now() + START_RETRY_WINDOW_MS,
     });
@@ -91,6 +92,7 @@ export class SafetyTimerService implements UserFeature {
     this.submitOperation({
       kind: 'extend',
       timerId: stage.timer.id,
+      requestedAt: Date.now(),
       endsAt: stage.endsAt,
       requestId: this.scope.device.adapters.random.createUuid(),
       durationMinutes,
@@ -102,7 +104,12 @@ export class SafetyTimerService implements UserFeature {
     const stage = this.getStage();
     if (stage.name !== 'running' && stage.name !== 'unconfirmed') return;
     const timerId = stage.name === 'running' ? stage.timer.id : stage.operation.timerId;
-    this.submitOperation({ kind: 'cancel', timerId, endsAt: stage.endsAt });
+    this.submitOperation({
+      kind: 'cancel',
+      timerId,
+      requestedAt: Date.now(),
+      endsAt: stage.endsAt,
+    });
   }
 
   retryOperation(): void {

@@ -1,7 +1,7 @@
 import type { TimerStage } from './timerStage';
 import type { LocalNotificationAdapter } from '../../adapters/localNotifications';
 import type { PushMessage } from '../../adapters/push';
-import { getReminderLeadMs, MAX_REMINDER_LEAD_MS } from '../../utils/safetyTimers';
+import { getReminderLeadMs, getTimerDurationMs } from '../../utils/safetyTimers';
 import { formatClockTime } from '../../utils/time';
 import { SyncTask } from '../user/SyncTask';
 
@@ -33,7 +33,7 @@ function buildReminder(
   switch (stage.name) {
     case 'running':
       return {
-        at: stage.endsAt - getReminderLeadMs(stage.timer),
+        at: stage.endsAt - getReminderLeadMs(getTimerDurationMs(stage.timer)),
         message: {
           title: 'Your safety timer is about to end',
           body: `Extend or stop it, or security will be alerted at ${formatClockTime(stage.endsAt)}.`,
@@ -42,7 +42,7 @@ function buildReminder(
       };
     case 'unconfirmed':
       return {
-        at: stage.endsAt - MAX_REMINDER_LEAD_MS,
+        at: stage.endsAt - getReminderLeadMs(stage.endsAt - stage.operation.requestedAt),
         message: {
           title: 'Check your safety timer',
           body: 'The app couldn’t confirm whether it’s running. Find a signal and open the app.',
