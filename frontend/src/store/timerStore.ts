@@ -1,5 +1,5 @@
-import type { TimerDraft } from '../schemas/timerForm';
 import type { SafetyTimer } from '../types/generated';
+import type { TimerDraft } from '../validation/timerFormSchema';
 
 export type TimerFailure =
   'notStarted' | 'alreadyRunning' | 'notExtended' | 'notCancelled' | 'lost';

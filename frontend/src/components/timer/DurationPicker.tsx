@@ -1,8 +1,8 @@
 import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import type { ReactElement } from 'react';
 
-import { MAX_TIMER_MINUTES, type TimerDraft } from '../../schemas/timerForm';
 import { formatDuration } from '../../utils/time';
+import { MAX_TIMER_MINUTES, type TimerDraft } from '../../validation/timerFormSchema';
 import { ChoiceChips, SectionLabel, TextField } from '../common';
 
 const CUSTOM_OPTION = { value: 'custom', label: 'Custom' };

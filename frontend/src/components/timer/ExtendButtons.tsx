@@ -2,9 +2,9 @@ import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_TIMER_MINUTES } from '../../schemas/timerForm';
 import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/time';
+import { MAX_TIMER_MINUTES } from '../../validation/timerFormSchema';
 import { ActionButton, SectionLabel } from '../common';
 
 const EXTENSION_MINUTES = [15, 30, 60];

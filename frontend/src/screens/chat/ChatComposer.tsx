@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ChipButton, ChipRow, FieldError, IconButton, TextField } from '../../components/common';
 import { useChatDraft } from '../../hooks/useChat';
 import { useUserServices } from '../../hooks/useServices';
-import { chatMessageSchema } from '../../schemas/chatMessage';
 import { spacing } from '../../theme';
+import { chatMessageSchema } from '../../validation/chatMessageSchema';
 
 const QUICK_REPLIES = ['I can’t talk', 'Please call me', 'I need an escort', 'Someone is hurt'];
 const MAX_VISIBLE_LINES = 3;

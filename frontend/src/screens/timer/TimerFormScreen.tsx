@@ -16,8 +16,8 @@ import { TimerExplanation } from '../../components/timer/TimerExplanation';
 import { useDevicePermissions } from '../../hooks/useDevicePermissions';
 import { useTimerState } from '../../hooks/useSafetyTimer';
 import { useUserServices } from '../../hooks/useServices';
-import { MAX_TIMER_NOTE_LENGTH, timerFormSchema } from '../../schemas/timerForm';
 import { spacing } from '../../theme';
+import { MAX_TIMER_NOTE_LENGTH, timerFormSchema } from '../../validation/timerFormSchema';
 import { AppHeader } from '../shared/AppHeader';
 
 export function TimerFormScreen(): ReactElement {

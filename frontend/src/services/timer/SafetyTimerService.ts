@@ -1,16 +1,17 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
-import { trackClockOffset } from './clockOffset';
 import { classifyRefusal, sendTimerOperation } from './timerOperations';
 import { createReminderTask } from './timerReminder';
 import { deriveTimerStage, isFinalTimer, isOutdatedTimer, type TimerStage } from './timerStage';
-import type { TimerDraft } from '../../schemas/timerForm';
 import {
   INITIAL_TIMER_STATE,
   type StoredTimerState,
   type TimerOperation,
 } from '../../store/timerStore';
 import type { SafetyTimer } from '../../types/generated';
+import { toDeviceTime } from '../../utils/clockOffset';
+import { createClockOffsetClient } from '../api/clockOffsetClient';
+import type { TimerDraft } from '../../validation/timerFormSchema';
 import { isRefusal, RefusalError } from '../api/errors';
 import type { HttpClient } from '../api/httpClient';
 import { fetchRunningTimer, fetchTimer } from '../api/timerApi';
@@ -43,7 +44,7 @@ export class SafetyTimerService implements UserFeature {
       send: (operation) => this.deliverOperation(operation),
       isOrdered: true,
     });
-    this.httpClient = trackClockOffset(scope.httpClient, this.store);
+    this.httpClient = createClockOffsetClient(scope.httpClient, this.store);
     this.reminderTask = createReminderTask(
       scope.device.adapters.localNotifications,
       () => this.getStage(),
@@ -139,7 +140,7 @@ export class SafetyTimerService implements UserFeature {
     const { timer, clockOffsetMs } = this.store.getState();
     if (!timer || isFinalTimer(timer)) return;
     // The socket that would report the expiry may be silently dead.
-    const isOverdue = Date.now() + clockOffsetMs >= Date.parse(timer.expiresAt);
+    const isOverdue = Date.now() >= toDeviceTime(timer.expiresAt, clockOffsetMs);
     if (isOverdue && Date.now() - this.syncedAt >= RETRY_INTERVAL_MS)
       await this.scope.syncFeature(this);
   }

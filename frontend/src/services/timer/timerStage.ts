@@ -1,5 +1,6 @@
 import type { StoredTimerState, TimerOperation } from '../../store/timerStore';
 import type { SafetyTimer } from '../../types/generated';
+import { toDeviceTime } from '../../utils/clockOffset';
 
 /** `endsAt` is in epoch milliseconds on the phone's clock. */
 export type TimerStage =
@@ -16,7 +17,7 @@ export function deriveTimerStage(
   if (operation && operation.timerId !== timer?.id && timer?.state !== 'running')
     return { name: 'unconfirmed', endsAt: operation.endsAt, operation };
   if (!timer) return { name: 'idle' };
-  const endsAt = Date.parse(timer.expiresAt) - clockOffsetMs;
+  const endsAt = toDeviceTime(timer.expiresAt, clockOffsetMs);
   if (timer.state === 'running') return { name: 'running', endsAt, timer, operation };
   return timer.id === dismissedTimerId ? { name: 'idle' } : { name: 'ended', endsAt, timer };
 }
