@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { launchChat, sendMessages, storeReplies, typeDraft } from './chatActions';
 import {
@@ -16,6 +17,11 @@ const receiveReply = (text: string) => runAction(() => api.chat.sendReply(text))
 const receiveTyping = () =>
   runAction(() => api.emitEvent('chat:typing', { threadId: 'thread', senderRole: 'dispatcher' }));
 const listReadStates = () => api.chat.messages.map(({ readAt }) => readAt !== null);
+
+/** FlashList positions its rows absolutely, so their order in the tree is arbitrary. */
+function getRowTop(element: ReturnType<typeof screen.getByText>): number {
+  return StyleSheet.flatten(element.props.style)?.top ?? getRowTop(element.parent!);
+}
 
 describe('on Home', () => {
   beforeEach(() => launchSignedIn());
@@ -95,8 +101,10 @@ describe('in the chat', () => {
 
     await setOnline(true);
 
-    const texts = screen.getAllByText(/^Reply/).map(({ props }) => props.children);
-    expect(texts).toEqual(['Reply 1', 'Reply 2', 'Reply 3']);
+    const replies = screen
+      .getAllByText(/^Reply/)
+      .sort((left, right) => getRowTop(left) - getRowTop(right));
+    expect(replies.map(({ props }) => props.children)).toEqual(['Reply 1', 'Reply 2', 'Reply 3']);
   });
 
   test('the typing indicator expires', async () => {

@@ -10,8 +10,8 @@ import {
 } from '../../store/timerStore';
 import type { SafetyTimer } from '../../types/generated';
 import { toDeviceTime } from '../../utils/clockOffset';
-import { createClockOffsetClient } from '../api/clockOffsetClient';
 import type { TimerDraft } from '../../validation/timerFormSchema';
+import { createClockOffsetClient } from '../api/clockOffsetClient';
 import { isRefusal, RefusalError } from '../api/errors';
 import type { HttpClient } from '../api/httpClient';
 import { fetchRunningTimer, fetchTimer } from '../api/timerApi';
