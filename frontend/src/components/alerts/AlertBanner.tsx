@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatAlertTitle, SEVERITY_LABELS } from './alertLabels';
+import { spacing } from '../../theme';
+import type { Notification } from '../../types/generated';
+import { formatAge } from '../../utils/time';
+import { AppText, Icon, IconCircle, SurfaceCard } from '../common';
+
+interface AlertBannerProps {
+  notification: Notification;
+  now: number;
+  onPress?: () => void;
+}
+
+/** An active alert in at most three lines: its title, then its latest message and that one's age. */
+export function AlertBanner({ notification, now, onPress }: AlertBannerProps): ReactElement {
+  const { label, tone, icon } = SEVERITY_LABELS[notification.severity];
+  const title = formatAlertTitle(notification);
+  const latestUpdate = notification.updates.at(-1);
+  const message = latestUpdate?.body ?? notification.instructions ?? notification.body;
+  const age = formatAge((latestUpdate ?? notification).sentAt, now);
+  return (
+    <SurfaceCard
+      tone={tone}
+      onPress={onPress}
+      aria-label={onPress && `${label}. ${title}. ${message} ${age}`}
+      style={styles.card}
+    >
+      <IconCircle icon={icon} tone={tone} variant="filled" />
+      <View style={styles.text}>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {title}
+        </AppText>
+        <View style={styles.detail}>
+          <AppText variant="detail" tone="secondary" numberOfLines={1} style={styles.message}>
+            {message}
+          </AppText>
+          <AppText variant="detail" tone="secondary" numberOfLines={1} style={styles.age}>
+            · {age}
+          </AppText>
+        </View>
+      </View>
+      {onPress && <Icon name="chevron-right" />}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  text: { flex: 1 },
+  detail: { flexDirection: 'row', gap: spacing.xs },
+  message: { flexShrink: 1 },
+  age: { flexShrink: 0, maxWidth: '50%' },
+});
