@@ -12,7 +12,9 @@ export function useCheckIn({ notification, receivedAt }: InboxEntry): CheckInPro
   const { id } = notification;
   const { checkIns, notifications } = useUserServices();
   const answer = useStore(checkIns.store, ({ answers }) => answers[id]);
-  const queued = useStore(checkIns.queue.store, ({ entries }) => entries.find((entry) => entry.id === id));
+  const queued = useStore(checkIns.queue.store, ({ entries }) =>
+    entries.find((entry) => entry.id === id),
+  );
   const hasFailed = useStore(checkIns.queue.attempts, (attempts) => Boolean(attempts[id]?.retryAt));
 
   useEffect(() => {

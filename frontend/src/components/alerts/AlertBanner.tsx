@@ -47,7 +47,12 @@ export function AlertBanner({ notification, now, onPress }: AlertBannerProps): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   text: { flex: 1 },
   detail: { flexDirection: 'row', gap: spacing.xs },
   message: { flexShrink: 1 },

@@ -19,7 +19,8 @@ export function AlertSummaryCard({ entry, now }: AlertSummaryCardProps): ReactEl
   const { notification } = entry;
   const sentTime = formatDayAndTime(notification.sentAt, now);
   const receivedTime = formatDayAndTime(entry.receivedAt, now);
-  const isLate = Date.parse(entry.receivedAt) - Date.parse(notification.sentAt) >= MIN_REPORTED_DELAY_MS;
+  const isLate =
+    Date.parse(entry.receivedAt) - Date.parse(notification.sentAt) >= MIN_REPORTED_DELAY_MS;
   return (
     <SurfaceCard>
       <View style={styles.pills}>

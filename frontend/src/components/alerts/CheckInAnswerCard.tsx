@@ -29,7 +29,12 @@ function describeCheckIn(checkIn: CheckInProgress, now: number): AlertLabel & { 
   const answer = ANSWER_TEXTS[checkIn.status];
   switch (checkIn.delivery) {
     case 'sending':
-      return { label: `Sending ${answer}`, detail: 'Not confirmed yet', tone: 'neutral', icon: 'sync' };
+      return {
+        label: `Sending ${answer}`,
+        detail: 'Not confirmed yet',
+        tone: 'neutral',
+        icon: 'sync',
+      };
     case 'queued':
       return {
         label: `${answer} not sent yet`,
@@ -45,7 +50,9 @@ function describeCheckIn(checkIn: CheckInProgress, now: number): AlertLabel & { 
         icon: 'error-outline',
       };
     case 'delivered': {
-      const source = checkIn.recordedBy ? `Recorded by ${checkIn.recordedBy}` : 'Delivered to security';
+      const source = checkIn.recordedBy
+        ? `Recorded by ${checkIn.recordedBy}`
+        : 'Delivered to security';
       const detail = `${source} · ${formatDayAndTime(checkIn.answeredAt, now)}`;
       return { ...DELIVERED_LABELS[checkIn.status], detail };
     }
@@ -58,7 +65,11 @@ export function CheckInAnswerCard({ checkIn, now }: CheckInAnswerCardProps): Rea
   return (
     <SurfaceCard tone={tone} style={styles.card}>
       <Announcement message={label} />
-      <InfoRow leading={<IconCircle icon={icon} tone={tone} variant="filled" />} title={label} detail={detail} />
+      <InfoRow
+        leading={<IconCircle icon={icon} tone={tone} variant="filled" />}
+        title={label}
+        detail={detail}
+      />
     </SurfaceCard>
   );
 }

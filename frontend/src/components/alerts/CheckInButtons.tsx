@@ -16,8 +16,18 @@ export function CheckInButtons({ onAnswer }: CheckInButtonsProps): ReactElement 
         Let security know how you are
       </AppText>
       <ButtonRow>
-        <ActionButton variant="outline" tone="danger" label="I need help" onPress={() => onAnswer('needHelp')} />
-        <ActionButton tone="success" icon="check-circle" label="I’m safe" onPress={() => onAnswer('safe')} />
+        <ActionButton
+          variant="outline"
+          tone="danger"
+          label="I need help"
+          onPress={() => onAnswer('needHelp')}
+        />
+        <ActionButton
+          tone="success"
+          icon="check-circle"
+          label="I’m safe"
+          onPress={() => onAnswer('safe')}
+        />
       </ButtonRow>
       <ActionButton variant="text" label="I’m not on site" onPress={() => onAnswer('offSite')} />
     </View>

@@ -45,7 +45,9 @@ export const NotificationRow = memo(function NotificationRow({
             {severity.label}
           </AppText>
           {!isRead && (
-            <View style={[styles.unreadDot, { backgroundColor: colors.tones.primary.foreground }]} />
+            <View
+              style={[styles.unreadDot, { backgroundColor: colors.tones.primary.foreground }]}
+            />
           )}
         </View>
         <AppText variant="rowTitle" numberOfLines={2} style={!isRead && styles.unreadTitle}>

@@ -9,6 +9,11 @@ export function ActiveAlertBanners(): ReactElement[] {
   const now = useAlertTime();
   const openAlert = useAlertOpener();
   return selectBannerNotifications(useInboxEntries(), now).map((notification) => (
-    <AlertBanner key={notification.id} notification={notification} now={now} onPress={() => openAlert(notification)} />
+    <AlertBanner
+      key={notification.id}
+      notification={notification}
+      now={now}
+      onPress={() => openAlert(notification)}
+    />
   ));
 }

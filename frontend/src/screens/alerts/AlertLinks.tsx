@@ -40,7 +40,11 @@ export function AlertLinks({ notification }: { notification: Notification }): Re
           title={point.name}
           detail={describePosition(point, fix)}
           onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Map', params: { pointId: point.id } }, { pop: true })
+            navigation.navigate(
+              'Tabs',
+              { screen: 'Map', params: { pointId: point.id } },
+              { pop: true },
+            )
           }
         />
       )}

@@ -38,12 +38,21 @@ export function CheckInPanel({ entry }: { entry: InboxEntry }): ReactElement | n
       {(needsHelp || checkIn.delivery === 'refused') && (
         <ButtonRow>
           {needsHelp && (
-            <ActionButton tone="danger" icon="crisis-alert" label="Start Panic" onPress={pressPanic} />
+            <ActionButton
+              tone="danger"
+              icon="crisis-alert"
+              label="Start Panic"
+              onPress={pressPanic}
+            />
           )}
           <CallSecurityButton />
         </ButtonRow>
       )}
-      <ActionButton variant="text" label="Change my answer" onPress={() => setIsChanging(true)} />
+      <ActionButton
+        variant="text"
+        label={checkIn.delivery === 'refused' ? 'Answer again' : 'Change my answer'}
+        onPress={() => setIsChanging(true)}
+      />
     </View>
   );
 }

@@ -33,7 +33,10 @@ import { formatDayAndTime } from '../../utils/time';
 /** A longer title uses smaller type, so that the instructions stay on screen. */
 const MAX_DISPLAY_TITLE_LENGTH = 48;
 
-function getAppearance(notification: Notification, now: number): AlertLabel & { stage: EmergencyStage } {
+function getAppearance(
+  notification: Notification,
+  now: number,
+): AlertLabel & { stage: EmergencyStage } {
   const { severity, drill } = notification;
   switch (getNotificationStatus(notification, now)) {
     case 'ended':
@@ -48,7 +51,10 @@ function getAppearance(notification: Notification, now: number): AlertLabel & { 
   }
 }
 
-export function EmergencyAlertScreen({ navigation, route }: ScreenProps<'EmergencyAlert'>): ReactElement {
+export function EmergencyAlertScreen({
+  navigation,
+  route,
+}: ScreenProps<'EmergencyAlert'>): ReactElement {
   const { notificationId } = route.params;
   const { alarm } = useAppServices();
   const entry = useDisplayedEntry(notificationId);
@@ -64,7 +70,12 @@ export function EmergencyAlertScreen({ navigation, route }: ScreenProps<'Emergen
 
   const topBar = (
     <>
-      <StatusPill variant="translucent" icon={icon} label={label.toUpperCase()} style={styles.status} />
+      <StatusPill
+        variant="translucent"
+        icon={icon}
+        label={label.toUpperCase()}
+        style={styles.status}
+      />
       <PanicPill inverse onPress={pressPanic} />
       <IconButton variant="translucent" icon="close" label="Close" onPress={navigation.goBack} />
     </>
@@ -72,7 +83,10 @@ export function EmergencyAlertScreen({ navigation, route }: ScreenProps<'Emergen
   const head = (
     <>
       <Announcement message={`${label}. ${notification.title}`} />
-      <AppText variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'header' : 'display'} tone="onFill">
+      <AppText
+        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'header' : 'display'}
+        tone="onFill"
+      >
         {title}
       </AppText>
       <AppText tone="onFill">Site Security · {formatDayAndTime(notification.sentAt, now)}</AppText>
@@ -81,7 +95,12 @@ export function EmergencyAlertScreen({ navigation, route }: ScreenProps<'Emergen
   const footer = (isAlarmSounding || checkInSlots.footer) && (
     <>
       {isAlarmSounding && (
-        <ActionButton tone="neutral" icon="volume-off" label="Stop alarm" onPress={() => alarm.stopAlarm()} />
+        <ActionButton
+          tone="neutral"
+          icon="volume-off"
+          label="Stop alarm"
+          onPress={() => alarm.stopAlarm()}
+        />
       )}
       {checkInSlots.footer}
     </>

@@ -10,7 +10,9 @@ import { useAlertTime, useDisplayedEntry } from '../../hooks/useNotifications';
 import type { ScreenProps } from '../../types/navigation';
 import { AppHeader } from '../shared/AppHeader';
 
-export function NotificationDetailScreen({ route }: ScreenProps<'NotificationDetail'>): ReactElement {
+export function NotificationDetailScreen({
+  route,
+}: ScreenProps<'NotificationDetail'>): ReactElement {
   const entry = useDisplayedEntry(route.params.notificationId);
   const checkInSlots = useCheckInSlots(entry);
   const now = useAlertTime();

@@ -6,7 +6,12 @@ import { EmptyHistory } from './EmptyHistory';
 import { NotificationRow } from '../../components/alerts/NotificationRow';
 import { NoticeBanner, ScreenLayout } from '../../components/common';
 import { useIsOnline } from '../../hooks/useConnectivity';
-import { useAlertOpener, useAlertTime, useInboxEntries, useInboxSync } from '../../hooks/useNotifications';
+import {
+  useAlertOpener,
+  useAlertTime,
+  useInboxEntries,
+  useInboxSync,
+} from '../../hooks/useNotifications';
 import { spacing } from '../../theme';
 import { AppHeader } from '../shared/AppHeader';
 
@@ -42,7 +47,12 @@ export function NotificationHistoryScreen(): ReactElement {
         data={entries}
         keyExtractor={({ notification }) => notification.id}
         renderItem={({ item }) => (
-          <NotificationRow notification={item.notification} isRead={item.isRead} now={now} onPress={openAlert} />
+          <NotificationRow
+            notification={item.notification}
+            isRead={item.isRead}
+            now={now}
+            onPress={openAlert}
+          />
         )}
         ListHeaderComponent={hasFailed || !isOnline ? staleNotice : null}
         // By default a new first row is inserted above the viewport, where it is not seen.

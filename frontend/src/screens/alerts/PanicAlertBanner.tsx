@@ -14,6 +14,13 @@ export function PanicAlertBanner(): ReactElement | null {
   const [notification] = selectBannerNotifications(useInboxEntries(), now);
   if (!notification) return null;
 
-  const openDetail = (): void => navigation.navigate('NotificationDetail', { notificationId: notification.id });
-  return <AlertBanner notification={notification} now={now} onPress={isCountdown ? undefined : openDetail} />;
+  const openDetail = (): void =>
+    navigation.navigate('NotificationDetail', { notificationId: notification.id });
+  return (
+    <AlertBanner
+      notification={notification}
+      now={now}
+      onPress={isCountdown ? undefined : openDetail}
+    />
+  );
 }

@@ -8,7 +8,10 @@ import type { InboxEntry } from '../../types/notifications';
 const MIN_HEIGHT_FOR_FIXED_PANEL = 660;
 
 /** Returns the alert's check-in panel in the slot where it fits: the footer or the scroll view. */
-export function useCheckInSlots(entry: InboxEntry | undefined): { footer?: ReactNode; inline?: ReactNode } {
+export function useCheckInSlots(entry: InboxEntry | undefined): {
+  footer?: ReactNode;
+  inline?: ReactNode;
+} {
   const { height, fontScale } = useWindowDimensions();
   if (!entry?.notification.checkInRequested) return {};
   const panel = <CheckInPanel key={entry.notification.id} entry={entry} />;

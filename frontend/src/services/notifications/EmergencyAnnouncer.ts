@@ -5,7 +5,7 @@ import type { PanicService } from '../panic/PanicService';
 import type { PersistentStore } from '../storage/PersistentStore';
 import type { UserScope } from '../user/UserScope';
 
-const PANIC_SYNC_TIMEOUT_MS = 2000;
+const MAX_PAUSE_MS = 2000;
 
 /** Decides when an emergency opens its screen, and when its alarm starts and stops. */
 export class EmergencyAnnouncer {
@@ -22,7 +22,7 @@ export class EmergencyAnnouncer {
 
   /** Idempotent. Call it after each change to the entries, and each second. */
   announceEmergencies(): void {
-    this.stopObsoleteAlarm();
+    this.endObsoleteAnnouncement();
     const pendingEntries = this.listPendingEntries();
     if (this.panic.isActive()) {
       // The screen opens after the panic. The alarm does not, since the user may still be hiding.
@@ -40,13 +40,18 @@ export class EmergencyAnnouncer {
     this.announceEntry(latestEntry);
   }
 
+  /** Delays announcements while the stored state may be outdated, for at most `MAX_PAUSE_MS`. */
+  pauseUntilSynced(): void {
+    this.pausedUntil = Date.now() + MAX_PAUSE_MS;
+  }
+
   /** A friend or a safety timer may have raised a panic while the app was closed or offline. */
   async announceAfterPanicSync(): Promise<void> {
     if (this.listPendingEntries().some((entry) => entry.pendingAnnouncement === 'alarm')) {
-      this.pausedUntil = Date.now() + PANIC_SYNC_TIMEOUT_MS;
+      this.pauseUntilSynced();
       await this.scope.syncFeature(this.panic);
-      this.pausedUntil = 0;
     }
+    this.pausedUntil = 0;
     this.announceEmergencies();
   }
 
@@ -67,7 +72,9 @@ export class EmergencyAnnouncer {
     const now = this.getServerTime();
     return this.store.getState().entries.filter(({ notification, pendingAnnouncement }) => {
       const isScreenDue = pendingAnnouncement === 'screen' && notification.id !== this.announcedId;
-      return (pendingAnnouncement === 'alarm' || isScreenDue) && isActiveEmergency(notification, now);
+      return (
+        (pendingAnnouncement === 'alarm' || isScreenDue) && isActiveEmergency(notification, now)
+      );
     });
   }
 
@@ -83,11 +90,13 @@ export class EmergencyAnnouncer {
     }
   }
 
-  private stopObsoleteAlarm(): void {
+  private endObsoleteAnnouncement(): void {
     if (!this.announcedId) return;
     const entry = findInboxEntry(this.store.getState().entries, this.announcedId);
     const isOngoing = entry && isActiveEmergency(entry.notification, this.getServerTime());
-    if (!isOngoing) this.stopAlarm(this.announcedId);
+    if (isOngoing && !this.panic.isActive()) return;
+    this.stopAlarm(this.announcedId);
+    this.announcedId = null;
   }
 
   private setPendingAnnouncement(
@@ -97,7 +106,9 @@ export class EmergencyAnnouncer {
     if (targets.every((entry) => entry.pendingAnnouncement === pendingAnnouncement)) return;
     const entries = this.store
       .getState()
-      .entries.map((entry) => (targets.includes(entry) ? { ...entry, pendingAnnouncement } : entry));
+      .entries.map((entry) =>
+        targets.includes(entry) ? { ...entry, pendingAnnouncement } : entry,
+      );
     void this.store.saveState({ entries });
   }
 }

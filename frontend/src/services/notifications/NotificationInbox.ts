@@ -36,9 +36,20 @@ export class NotificationInbox implements UserFeature {
     const storage = createFileStorage(scope.device.adapters.files);
     this.store = scope.createStore('notifications', INITIAL_INBOX_STATE, storage);
     this.clock = new AlertClock(scope);
-    this.announcer = new EmergencyAnnouncer(scope, panic, this.store, () => this.clock.getServerTime());
+    this.announcer = new EmergencyAnnouncer(scope, panic, this.store, () =>
+      this.clock.getServerTime(),
+    );
     scope.realtime.onEvent('alert:new', (notification) => this.handleEvent(notification));
     scope.realtime.onEvent('alert:update', (notification) => this.handleEvent(notification));
+  }
+
+  startFeature(): void {
+    // A stored emergency may have ended while the app was closed or suspended.
+    this.announcer.pauseUntilSynced();
+    const { lifecycle } = this.scope.device.adapters;
+    this.scope.addSubscription(
+      lifecycle.onForegroundChange(() => this.announcer.pauseUntilSynced()),
+    );
   }
 
   stopFeature(): void {
@@ -115,7 +126,8 @@ export class NotificationInbox implements UserFeature {
     this.clock.publishTime(entries);
 
     const needsContent = changedNotifications.some(
-      (notification) => isActiveNotification(notification, now) && this.hasMissingContent(notification),
+      (notification) =>
+        isActiveNotification(notification, now) && this.hasMissingContent(notification),
     );
     if (needsContent) void this.contentSync.refreshContent();
   }
@@ -138,7 +150,9 @@ export class NotificationInbox implements UserFeature {
   private updateEntry(notificationId: string, changes: Partial<InboxEntry>): void {
     const entries = this.store
       .getState()
-      .entries.map((entry) => (entry.notification.id === notificationId ? { ...entry, ...changes } : entry));
+      .entries.map((entry) =>
+        entry.notification.id === notificationId ? { ...entry, ...changes } : entry,
+      );
     void this.store.saveState({ entries });
   }
 }

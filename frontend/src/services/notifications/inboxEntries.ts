@@ -48,7 +48,10 @@ export function applyPush(
 }
 
 /** Tells whether `message` says something that the entry does not already show. */
-export function hasNewText({ notification, unsyncedPushes }: InboxEntry, message: PushMessage): boolean {
+export function hasNewText(
+  { notification, unsyncedPushes }: InboxEntry,
+  message: PushMessage,
+): boolean {
   if (notification.endedAt !== null) return false;
   const texts = [notification, ...notification.updates, ...unsyncedPushes];
   return texts.every(({ body }) => body !== message.body);
