@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContent } from '../../hooks/useContent';
 import { useForegroundFix } from '../../hooks/useForegroundFix';
 import { useAlertTime } from '../../hooks/useNotifications';
-import { usePlan } from '../../hooks/usePlans';
+import { usePlan, usePlans } from '../../hooks/usePlans';
 import { spacing } from '../../theme';
 import type { MapPoint, Notification } from '../../types/generated';
 import type { LocationFix } from '../../types/geo';
@@ -27,6 +27,7 @@ export function AlertLinks({ notification }: { notification: Notification }): Re
   const navigation = useAppNavigation();
   const isActive = isActiveNotification(notification, useAlertTime());
   const plan = usePlan(planId);
+  const { hasWriteFailed } = usePlans();
   const point = useContent('/map-points').body?.items.find(({ id }) => id === assemblyPointId);
   const fix = useForegroundFix(isActive && point !== undefined);
 
@@ -55,7 +56,7 @@ export function AlertLinks({ notification }: { notification: Notification }): Re
         <InfoRow
           icon="menu-book"
           title={plan.title}
-          detail="Saved on this phone"
+          detail={hasWriteFailed ? 'Open the plan' : 'Saved on this phone'}
           onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
         />
       )}

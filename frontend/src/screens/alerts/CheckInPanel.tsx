@@ -39,6 +39,7 @@ export function CheckInPanel({ entry }: { entry: InboxEntry }): ReactElement | n
         <ButtonRow>
           {needsHelp && (
             <ActionButton
+              variant="outline"
               tone="danger"
               icon="crisis-alert"
               label="Start Panic"

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AlertLinks } from './AlertLinks';
 import { MissingAlertScreen } from './MissingAlertScreen';
 import { useCheckInSlots } from './useCheckInSlots';
+import { useIsCompactWindow } from './useIsCompactWindow';
 import { AlertContent } from '../../components/alerts/AlertContent';
 import {
   type AlertLabel,
@@ -12,15 +12,8 @@ import {
   SEVERITY_LABELS,
   STATUS_LABELS,
 } from '../../components/alerts/alertLabels';
-import {
-  ActionButton,
-  Announcement,
-  AppText,
-  EmergencyLayout,
-  IconButton,
-  PanicPill,
-  StatusPill,
-} from '../../components/common';
+import { AlertTopBar } from '../../components/alerts/AlertTopBar';
+import { ActionButton, Announcement, AppText, EmergencyLayout } from '../../components/common';
 import { useAlertAlarm, useAlertTime, useDisplayedEntry } from '../../hooks/useNotifications';
 import { usePanicPress } from '../../hooks/usePanic';
 import { useAppServices } from '../../hooks/useServices';
@@ -60,6 +53,7 @@ export function EmergencyAlertScreen({
   const entry = useDisplayedEntry(notificationId);
   const isAlarmSounding = useAlertAlarm(notificationId);
   const checkInSlots = useCheckInSlots(entry);
+  const isCompact = useIsCompactWindow();
   const now = useAlertTime();
   const pressPanic = usePanicPress();
   if (!entry) return <MissingAlertScreen />;
@@ -69,27 +63,20 @@ export function EmergencyAlertScreen({
   const title = formatAlertTitle(notification);
 
   const topBar = (
-    <>
-      <StatusPill
-        variant="translucent"
-        icon={icon}
-        label={label.toUpperCase()}
-        style={styles.status}
-      />
-      <PanicPill inverse onPress={pressPanic} />
-      <IconButton variant="translucent" icon="close" label="Close" onPress={navigation.goBack} />
-    </>
+    <AlertTopBar label={label} icon={icon} onPanic={pressPanic} onClose={navigation.goBack} />
   );
   const head = (
     <>
       <Announcement message={`${label}. ${notification.title}`} />
       <AppText
-        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'header' : 'display'}
+        variant={isCompact || title.length > MAX_DISPLAY_TITLE_LENGTH ? 'header' : 'display'}
         tone="onFill"
       >
         {title}
       </AppText>
-      <AppText tone="onFill">Site Security · {formatDayAndTime(notification.sentAt, now)}</AppText>
+      <AppText variant={isCompact ? 'detail' : 'body'} tone="onFill">
+        Site Security · {formatDayAndTime(notification.sentAt, now)}
+      </AppText>
     </>
   );
   const footer = (isAlarmSounding || checkInSlots.footer) && (
@@ -110,13 +97,9 @@ export function EmergencyAlertScreen({
     // The key resets the scroll position when another emergency replaces this one.
     <EmergencyLayout key={notificationId} stage={stage} topBar={topBar} head={head} footer={footer}>
       <AlertContent entry={entry} now={now}>
-        <AlertLinks notification={notification} />
         {checkInSlots.inline}
+        <AlertLinks notification={notification} />
       </AlertContent>
     </EmergencyLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flex: 1 },
-});

@@ -22,8 +22,8 @@ export function NotificationDetailScreen({
     <ScreenLayout header={<AppHeader title="Alert" />} footer={checkInSlots.footer}>
       <AlertSummaryCard entry={entry} now={now} />
       <AlertContent entry={entry} now={now}>
-        <AlertLinks notification={entry.notification} />
         {checkInSlots.inline}
+        <AlertLinks notification={entry.notification} />
       </AlertContent>
     </ScreenLayout>
   );

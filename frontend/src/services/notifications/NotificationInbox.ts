@@ -5,13 +5,14 @@ import { EmergencyAnnouncer } from './EmergencyAnnouncer';
 import { applyPush, hasNewText, mergeNotifications } from './inboxEntries';
 import type { PushMessage } from '../../adapters/push';
 import { type InboxState, INITIAL_INBOX_STATE } from '../../store/notificationStore';
-import type { Notification } from '../../types/generated';
+import type { MapPointList, Notification } from '../../types/generated';
 import type { InboxEntry } from '../../types/notifications';
 import {
   buildAlertScreenRequest,
   findInboxEntry,
   isActiveNotification,
 } from '../../utils/notifications';
+import type { TaggedBody } from '../api/conditionalFetch';
 import { fetchNotifications } from '../api/notificationApi';
 import type { ContentSync } from '../content/ContentSync';
 import type { PanicService } from '../panic/PanicService';
@@ -19,6 +20,10 @@ import { createFileStorage } from '../storage/fileStorage';
 import type { PersistentStore } from '../storage/PersistentStore';
 import type { UserFeature } from '../user/UserFeature';
 import type { UserScope } from '../user/UserScope';
+
+function isMissing(id: string | null, records: { id: string }[] = []): boolean {
+  return id !== null && !records.some((record) => record.id === id);
+}
 
 /** The history of alerts. The socket, pushes and the feed all pass through `storeNotifications`. */
 export class NotificationInbox implements UserFeature {
@@ -144,7 +149,10 @@ export class NotificationInbox implements UserFeature {
   }
 
   private hasMissingContent({ planId, assemblyPointId }: Notification): boolean {
-    return planId !== null || assemblyPointId !== null; //CONTENT
+    const { content, plans } = this.scope.device;
+    const { queryKey } = content.buildQuery('/map-points', this.scope.httpClient);
+    const points = content.queryClient.getQueryData<TaggedBody<MapPointList>>(queryKey)?.body.items;
+    return isMissing(planId, plans.store.getState().plans) || isMissing(assemblyPointId, points);
   }
 
   private updateEntry(notificationId: string, changes: Partial<InboxEntry>): void {
