@@ -1,28 +1,13 @@
-import type { AxiosRequestConfig } from 'axios';
-
 import { fetchIfChanged, type TaggedBody } from './conditionalFetch';
 import type { HttpClient } from './httpClient';
 import type { CheckIn, CheckInList, CheckInRequest, NotificationList } from '../../types/generated';
 
-interface FeedResponse {
-  /** Null when the feed still has the requested `etag`. */
-  feed: TaggedBody<NotificationList> | null;
-  /** The time of the response's Date header minus the device's time. */
-  clockOffsetMs: number;
-}
-
-export async function fetchNotifications(
+/** Resolves to null when the feed still has `etag`. */
+export function fetchNotifications(
   httpClient: HttpClient,
   etag: string | null,
-): Promise<FeedResponse> {
-  let clockOffsetMs = 0;
-  const measuringClient: HttpClient = async <Body>(request: AxiosRequestConfig) => {
-    const response = await httpClient<Body>(request);
-    clockOffsetMs = Date.parse(response.headers.date) - Date.now() || 0;
-    return response;
-  };
-  const feed = await fetchIfChanged<NotificationList>(measuringClient, '/notifications', etag);
-  return { feed, clockOffsetMs };
+): Promise<TaggedBody<NotificationList> | null> {
+  return fetchIfChanged(httpClient, '/notifications', etag);
 }
 
 export async function recordCheckIn(

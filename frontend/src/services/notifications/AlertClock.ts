@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { InboxEntry } from '../../types/notifications';
+import { createClockOffsetClient } from '../api/clockOffsetClient';
+import type { HttpClient } from '../api/httpClient';
 import type { PersistentStore } from '../storage/PersistentStore';
 import type { UserScope } from '../user/UserScope';
 
@@ -10,19 +12,18 @@ const MAX_TICK_INTERVAL_MS = 15_000;
 export class AlertClock {
   /** Changes at each expiry and otherwise rarely, so that lists do not render every second. */
   readonly store = createStore(() => ({ now: Date.now() }));
-  private readonly offset: PersistentStore<{ offsetMs: number }>;
+  /** Measures the offset from each response. */
+  readonly httpClient: HttpClient;
+  private readonly offset: PersistentStore<{ clockOffsetMs: number }>;
   private nextTickAt = 0;
 
   constructor(scope: UserScope) {
-    this.offset = scope.createStore('alertClock', { offsetMs: 0 });
+    this.offset = scope.createStore('alertClock', { clockOffsetMs: 0 });
+    this.httpClient = createClockOffsetClient(scope.httpClient, this.offset);
   }
 
   getServerTime(): number {
-    return Date.now() + this.offset.getState().offsetMs;
-  }
-
-  setOffset(offsetMs: number): void {
-    void this.offset.saveState({ offsetMs });
+    return Date.now() + this.offset.getState().clockOffsetMs;
   }
 
   isTickDue(): boolean {

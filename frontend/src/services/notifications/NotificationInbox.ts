@@ -111,8 +111,7 @@ export class NotificationInbox implements UserFeature {
 
   private async syncFeed(): Promise<void> {
     const { etag, entries: entriesBeforeRequest } = this.store.getState();
-    const { feed, clockOffsetMs } = await fetchNotifications(this.scope.httpClient, etag);
-    this.clock.setOffset(clockOffsetMs);
+    const feed = await fetchNotifications(this.clock.httpClient, etag);
     this.storeNotifications(feed?.body.items ?? []);
     if (feed) void this.store.saveState({ etag: feed.etag, hasSynced: true });
     this.removeSyncedPushes(entriesBeforeRequest);
