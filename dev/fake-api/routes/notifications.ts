@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { CheckIn, CheckInRequest, Notification } from '../../../frontend/src/types/generated';
 import type { FakeApiContext } from '../context';
+import { createDateHeaderSetter } from '../dateHeader';
 
 const DEFAULT_LIFETIME_MS = 24 * 3_600_000;
 
@@ -52,10 +53,13 @@ export function mountNotificationRoutes({ router }: FakeApiContext): Notificatio
       storeNotification({ ...previous, ...changes, version: previous.version + 1 }),
   };
 
-  router.get('/notifications', (_request, response) => {
-    response.set('Date', getServerDate().toUTCString());
-    response.json({ items: [...notifications.values()].reverse() });
-  });
+  router.get(
+    '/notifications',
+    createDateHeaderSetter(() => getServerDate().getTime()),
+    (_request, response) => {
+      response.json({ items: [...notifications.values()].reverse() });
+    },
+  );
   router.put('/notifications/:id/check-in', ({ params, body }, response) => {
     const { status, answeredAt }: CheckInRequest = body;
     const checkIn: CheckIn = {

@@ -24,7 +24,7 @@ export function AlertBanner({ notification, now, onPress }: AlertBannerProps): R
     <SurfaceCard
       tone={tone}
       onPress={onPress}
-      aria-label={onPress && `${label}. ${title}. ${message} ${age}`}
+      aria-label={onPress && `${label}. ${title}. ${age}. ${message}`}
       style={styles.card}
     >
       <IconCircle icon={icon} tone={tone} variant="filled" />
@@ -32,14 +32,9 @@ export function AlertBanner({ notification, now, onPress }: AlertBannerProps): R
         <AppText variant="rowTitle" numberOfLines={2}>
           {title}
         </AppText>
-        <View style={styles.detail}>
-          <AppText variant="detail" tone="secondary" numberOfLines={1} style={styles.message}>
-            {message}
-          </AppText>
-          <AppText variant="detail" tone="secondary" numberOfLines={1} style={styles.age}>
-            · {age}
-          </AppText>
-        </View>
+        <AppText variant="detail" tone="secondary" numberOfLines={1}>
+          {age} · {message}
+        </AppText>
       </View>
       {onPress && <Icon name="chevron-right" />}
     </SurfaceCard>
@@ -54,7 +49,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  detail: { flexDirection: 'row', gap: spacing.xs },
-  message: { flexShrink: 1 },
-  age: { flexShrink: 0, maxWidth: '50%' },
 });

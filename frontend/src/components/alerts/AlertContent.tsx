@@ -4,8 +4,8 @@ import { SEVERITY_LABELS } from './alertLabels';
 import { AlertMessageCard } from './AlertMessageCard';
 import { AlertNotices } from './AlertNotices';
 import type { NotificationUpdate } from '../../types/generated';
-import type { InboxEntry } from '../../types/notifications';
-import { isActiveNotification } from '../../utils/notifications';
+import type { InboxEntry, NotificationStatus } from '../../types/notifications';
+import { getNotificationStatus } from '../../utils/notifications';
 import { formatDayAndTime } from '../../utils/time';
 import { Announcement } from '../common';
 
@@ -16,11 +16,18 @@ interface AlertContentProps {
   children: ReactNode;
 }
 
+const INSTRUCTION_LABELS: Record<NotificationStatus, string> = {
+  active: 'What to do',
+  ended: 'Earlier instructions',
+  expired: 'Last instructions',
+};
+
 /** The cards of an alert: the latest news, then what to do, then the earlier messages. */
 export function AlertContent({ entry, now, children }: AlertContentProps): ReactElement {
   const { notification, unsyncedPushes } = entry;
   const { body, instructions, endedAt } = notification;
-  const isActive = isActiveNotification(notification, now);
+  const status = getNotificationStatus(notification, now);
+  const isActive = status === 'active';
   const allClearMessage = notification.allClearMessage ?? 'This alert has ended.';
   const [latestUpdate, ...earlierUpdates] = [...notification.updates].reverse();
 
@@ -63,7 +70,7 @@ export function AlertContent({ entry, now, children }: AlertContentProps): React
       {latestUpdate && renderUpdate(latestUpdate)}
       {instructions ? (
         <AlertMessageCard
-          label={isActive ? 'What to do' : 'Earlier instructions'}
+          label={INSTRUCTION_LABELS[status]}
           message={instructions}
           isProminent={isActive}
         />
