@@ -33,9 +33,9 @@ function getAppearance(
   const { severity, drill } = notification;
   switch (getNotificationStatus(notification, now)) {
     case 'ended':
-      return { ...STATUS_LABELS.ended, stage: 'allClear' };
+      return { ...STATUS_LABELS.ended, stage: 'countdown' };
     case 'expired':
-      return { ...STATUS_LABELS.expired, stage: 'expired' };
+      return { ...STATUS_LABELS.expired, stage: 'queued' };
     case 'active':
       return {
         ...(drill ? DRILL_LABEL : SEVERITY_LABELS[severity]),
