@@ -153,7 +153,10 @@ test('an alert during a panic', async ({ phone, page, dispatch, captureScreen })
   await phone.pauseClock();
   await phone.pressButton('Panic');
   await page.clock.runFor(1500);
+  // axe waits for zero-delay timers, which a paused clock never runs.
+  const clockInterval = setInterval(() => page.clock.runFor(1), 200);
   await captureScreen('alerts-countdown');
+  clearInterval(clockInterval);
 
   await page.clock.resume();
   await expect(phone.getText('Security notified')).toBeVisible();
