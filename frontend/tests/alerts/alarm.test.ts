@@ -97,8 +97,9 @@ test('expiry stops the alarm', async () => {
   expect(device.alarm.isPlaying()).toBe(false);
 });
 
-test('a silent lockdown stops the alarm of an earlier emergency', async () => {
+test('a silent lockdown stops an earlier alarm, also in the background', async () => {
   await publishAlert();
+  await runAction(() => device.lifecycle.setForeground(false));
 
   await publishAlert({ silent: true });
 

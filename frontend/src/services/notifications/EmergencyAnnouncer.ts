@@ -29,12 +29,13 @@ export class EmergencyAnnouncer {
       this.setPendingAnnouncement(pendingEntries, 'screen');
       return;
     }
+    const [latestEntry, ...olderEntries] = pendingEntries;
+    if (!latestEntry) return;
+    if (latestEntry.notification.silent && this.announcedId) this.stopAlarm(this.announcedId);
     // In the background no Stop button is visible, and the push carries the sound.
     if (!this.scope.device.adapters.lifecycle.isForeground()) return;
     if (Date.now() < this.pausedUntil) return;
 
-    const [latestEntry, ...olderEntries] = pendingEntries;
-    if (!latestEntry) return;
     // Emergencies that arrive together share one announcement. Home lists all of them.
     this.setPendingAnnouncement(olderEntries, null);
     this.announceEntry(latestEntry);
@@ -80,7 +81,6 @@ export class EmergencyAnnouncer {
 
   private announceEntry(entry: InboxEntry): void {
     const { id, silent } = entry.notification;
-    if (silent && this.announcedId) this.stopAlarm(this.announcedId);
     this.announcedId = id;
     // The screen stays pending until it is seen, so a restart opens it again without the alarm.
     this.setPendingAnnouncement([entry], 'screen');
