@@ -33,9 +33,9 @@ function getAppearance(
   const { severity, drill } = notification;
   switch (getNotificationStatus(notification, now)) {
     case 'ended':
-      return { ...STATUS_LABELS.ended, stage: 'countdown' };
+      return { ...STATUS_LABELS.ended, stage: 'allClear' };
     case 'expired':
-      return { ...STATUS_LABELS.expired, stage: 'queued' };
+      return { ...STATUS_LABELS.expired, stage: 'expired' };
     case 'active':
       return {
         ...(drill ? DRILL_LABEL : SEVERITY_LABELS[severity]),
