@@ -72,22 +72,30 @@ test('a drill is labelled on its screen, on Home and in the history', async ({
   await expect(phone.getButton(/^DRILL: Fire/)).toBeVisible();
 });
 
-test('an alert’s plan and assembly point open offline', async ({ phone, page, dispatch }) => {
-  const { api } = await phone.launchSignedIn();
-  await publishAlert(dispatch, await fetchFireContentIds(api));
-  await expect(phone.getText('Saved on this phone')).toBeVisible();
-  await expect(phone.getButton(/^Assembly Point B \d+ m east/)).toBeVisible();
+test.describe('offline after a restart', () => {
+  test.beforeEach(async ({ phone, dispatch }) => {
+    const { api } = await phone.launchSignedIn();
+    await publishAlert(dispatch, await fetchFireContentIds(api));
+    await expect(phone.getText('Saved on this phone')).toBeVisible();
+    await expect(phone.getButton(/^Assembly Point B \d+ m east/)).toBeVisible();
 
-  await phone.setAirplaneMode(true);
-  await phone.restartApp();
-  await phone.pressButton(/Fire in the Warehouse/);
+    await phone.setAirplaneMode(true);
+    await phone.restartApp();
+    await phone.pressButton(/Fire in the Warehouse/);
+  });
 
-  await phone.pressButton(/^Fire evacuation plan/);
-  await expect(phone.getText(/When the alarm sounds, leave at once/)).toBeVisible();
-  await phone.pressButton('Back');
-  await phone.pressButton(/^Assembly Point B/);
-  await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
-  await expect(phone.getText(/The Green. For the Laboratory/)).toBeVisible();
+  test('an alert’s plan opens', async ({ phone }) => {
+    await phone.pressButton(/^Fire evacuation plan/);
+
+    await expect(phone.getText(/When the alarm sounds, leave at once/)).toBeVisible();
+  });
+
+  test('an alert’s assembly point opens on the map', async ({ phone, page }) => {
+    await phone.pressButton(/^Assembly Point B/);
+
+    await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+    await expect(phone.getText(/The Green. For the Laboratory/)).toBeVisible();
+  });
 });
 
 test('a request for help reaches dispatch and offers Panic', async ({ phone, dispatch }) => {
