@@ -19,6 +19,7 @@ const PLAN = {
   body: 'Leave at once.',
   version: 1,
   updatedAt: '2030-03-01T09:00:00Z',
+  images: [],
 };
 const CONTENT_IDS = { assemblyPointId: POINT.id, planId: PLAN.id };
 
