@@ -6,7 +6,7 @@ import type {
   Site,
   SitePlan,
 } from '../../../frontend/src/types/generated';
-import type { FakeApiContext } from '../context';
+import { buildErrorBody, type FakeApiContext } from '../context';
 
 /** A test changes these records directly. */
 export interface ContentControls {
@@ -15,6 +15,8 @@ export interface ContentControls {
   mapPoints: MapPoint[];
   sitePlan: SitePlan;
   plans: PlanDocument[];
+  /** The bytes of each image, by digest. */
+  planImages: Record<string, Buffer>;
   resources: Resource[];
 }
 
@@ -42,6 +44,7 @@ export function mountContentRoutes({ publicRouter, router }: FakeApiContext): Co
     mapPoints: [],
     sitePlan: { type: 'FeatureCollection', features: [] },
     plans: [],
+    planImages: {},
     resources: [],
   };
 
@@ -50,6 +53,11 @@ export function mountContentRoutes({ publicRouter, router }: FakeApiContext): Co
   router.get('/map-points', (_request, response) => response.json({ items: content.mapPoints }));
   router.get('/site-plan', (_request, response) => response.json(content.sitePlan));
   router.get('/plans', (_request, response) => response.json({ items: content.plans }));
+  router.get('/plan-images/:digest', ({ params }, response) => {
+    const bytes = content.planImages[params.digest];
+    if (bytes) response.type('png').send(bytes);
+    else response.status(404).json(buildErrorBody('not_found'));
+  });
   router.get('/resources', (_request, response) => response.json({ items: content.resources }));
   router.get('/places', ({ query }, response) => {
     const text = String(query.q).toLowerCase();

@@ -1,8 +1,11 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { ContentResult } from './useContent';
 import { useContentRefresh } from './useContentRefresh';
 import { useAppServices } from './useServices';
+import type { StoredImage } from '../components/markdown/markdownContext';
+import { getImageName } from '../services/content/PlanService';
 import type { PlanDocument } from '../types/generated';
 
 export function usePlans(): ContentResult<PlanDocument[]> {
@@ -23,4 +26,24 @@ export function usePlan(planId: string | null | undefined): PlanDocument | undef
   return useStore(useAppServices().plans.store, ({ plans }) =>
     plans?.find(({ id }) => id === planId),
   );
+}
+
+/** Returns the images of `plan` that are on the device. */
+export function useStoredImages(plan: PlanDocument | undefined): StoredImage[] {
+  const service = useAppServices().plans;
+  const imageNames = useStore(service.store, (state) => state.imageNames);
+  return useMemo(
+    () =>
+      (plan?.images ?? [])
+        .filter(({ url }) => imageNames.includes(getImageName(url)))
+        .map((image) => ({ ...image, uri: service.getImageUri(getImageName(image.url)) })),
+    [plan, imageNames, service],
+  );
+}
+
+/** Returns whether the text and every image of `plan` have been written to the device. */
+export function useIsPlanSaved(plan: PlanDocument | undefined): boolean {
+  const hasWriteFailed = useStore(useAppServices().plans.store, (state) => state.hasWriteFailed);
+  const storedImages = useStoredImages(plan);
+  return !hasWriteFailed && storedImages.length === plan?.images.length;
 }

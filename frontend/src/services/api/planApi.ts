@@ -17,6 +17,11 @@ export async function fetchPlanImage(httpClient: HttpClient, url: string): Promi
     url,
     responseType: 'arraybuffer',
     timeout: IMAGE_TIMEOUT_MS,
+    // The client needs a parsed error body to tell a refusal from an unreachable server.
+    transformResponse: (body: ArrayBuffer, headers) =>
+      String(headers['content-type']).includes('json')
+        ? JSON.parse(new TextDecoder().decode(body))
+        : body,
   });
   return new Uint8Array(data);
 }
