@@ -6,7 +6,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = env;
-  const candidates = PATH.split(path.delimiter).flatMap((directory) =>
+  const candidates = PATH.split(path.delimiter).flatMap((directory: string) =>
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
   );
   const executablePath = CHROMIUM_PATH || candidates.find(existsSync);

@@ -93,6 +93,16 @@ test('pings continue when the access token expires on a locked phone', async () 
   expect(listPingGapsInSeconds()).toEqual([5, 5]);
 });
 
+test('pings continue after the phone’s clock is set back', async () => {
+  await raisePanic();
+  jest.setSystemTime(Date.now() - 3_600_000);
+  device.location.setPosition({ lat: 52.3, lng: 0.2 });
+
+  await advanceSeconds(6);
+
+  expect(api.pings.listPings('panic').at(-1)).toMatchObject({ lat: 52.3 });
+});
+
 test('tracking stops at “I’m safe”, also offline', async () => {
   await raisePanic();
   await setOnline(false);

@@ -44,6 +44,17 @@ test('a queued panic is retried every 10 s', async () => {
   expect(api.listRequests('POST /panics')).toHaveLength(3);
 });
 
+test('a queued panic is retried after the phone’s clock is set back', async () => {
+  api.setFault('POST /panics', { kind: 'error', status: 503 });
+  await raisePanic();
+  api.clearFault('POST /panics');
+  jest.setSystemTime(Date.now() - 3_600_000);
+
+  await advanceSeconds(1);
+
+  expect(api.panics.events).toHaveLength(1);
+});
+
 test('a stalled request times out and is retried', async () => {
   api.setFault('POST /panics', { kind: 'stall' });
   await raisePanic();

@@ -8,5 +8,8 @@ export async function sendPings(
   batch: PingBatchRequest,
 ): Promise<PingBatchResponse> {
   const data: PingBatchRequest = { ...batch, sentAt: new Date().toISOString() };
-  return (await httpClient<PingBatchResponse>({ method: 'POST', url: '/pings', data })).data;
+  // The proxy reads this parameter to route a panic's pings to the priority process.
+  const params = { parentType: batch.parentType };
+  return (await httpClient<PingBatchResponse>({ method: 'POST', url: '/pings', params, data }))
+    .data;
 }

@@ -67,6 +67,8 @@ export class LocationTracker implements UserFeature {
       void this.updateTask();
       return;
     }
+    // After the phone's clock is set back, every new fix would look older than the last ping.
+    if (this.lastRecording && this.lastRecording.at > Date.now()) this.resetFixes();
     const recordedUntil = this.lastRecording ? Date.parse(this.lastRecording.ping.at) : -Infinity;
     this.unrecordedFixes.push(...fixes.filter((fix) => Date.parse(fix.at) > recordedUntil));
     const latestFix = fixes.reduce<LocationFix | null>(
@@ -83,6 +85,12 @@ export class LocationTracker implements UserFeature {
     await this.recordPings(getMinPingGapMs(await this.scope.device.adapters.battery.getLevel()));
   }
 
+  private resetFixes(): void {
+    this.unrecordedFixes = [];
+    this.lastRecording = null;
+    this.store.setState({ latestFix: null, receipts: {} });
+  }
+
   private listTargets(): (TrackingTarget & PingParent)[] {
     if (this.isStopped) return [];
     return [...this.sources].flatMap(([type, source]) =>
@@ -94,10 +102,9 @@ export class LocationTracker implements UserFeature {
     const { adapters, permissions } = this.scope.device;
     const isRunning = await adapters.location.isTrackingTaskRunning();
     if (this.listTargets().length === 0) {
-      this.unrecordedFixes = [];
-      this.lastRecording = null;
+      this.resetFixes();
       if (isRunning) await adapters.location.stopTrackingTask();
-      this.store.setState(INITIAL_TRACKING_STATE);
+      this.store.setState({ isTracking: false });
       return;
     }
     const isAvailable = await permissions.checkLocationAvailable();

@@ -54,7 +54,11 @@ export class PersistentQueue<Payload> {
 
   /** Sends the entries whose retry time has come. Never rejects. */
   sendDueEntries(): Promise<void> {
-    return this.sendEntries((id) => (this.attempts.getState()[id]?.retryAt ?? 0) <= Date.now());
+    return this.sendEntries((id) => {
+      const remainingMs = (this.attempts.getState()[id]?.retryAt ?? 0) - Date.now();
+      // A wait above the interval means that the phone's clock was set back.
+      return remainingMs <= 0 || remainingMs > RETRY_INTERVAL_MS;
+    });
   }
 
   /** Sends without waiting for retry times, as after a reconnect. Never rejects. */

@@ -28,6 +28,7 @@ import type { UserScope } from '../user/UserScope';
 const POLL_INTERVAL_MS = 20_000;
 
 export class WalkService implements UserFeature, TrackingSource {
+  readonly pushKind = 'walk';
   readonly store: PersistentStore<StoredWalkState>;
   readonly queue: PersistentQueue<FinishOperation>;
   readonly trail: WalkTrail;
@@ -108,6 +109,10 @@ export class WalkService implements UserFeature, TrackingSource {
     // The socket may be silently dead. The absolute value covers a clock that was set back.
     if (Math.abs(Date.now() - this.confirmedAt) >= POLL_INTERVAL_MS)
       await this.scope.syncFeature(this);
+  }
+
+  handlePush(_message: unknown, wasTapped: boolean): void {
+    if (wasTapped && !this.panic.isActive()) this.scope.openScreen({ name: 'FriendWalk' });
   }
 
   getSignOutBlocker(): string | null {
