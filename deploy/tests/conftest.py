@@ -1,6 +1,7 @@
-"""One stack serves every test, through nginx with TLS."""
+"""The tests in this directory share one stack, and reach it through nginx with TLS."""
 
 import io
+import signal
 import socket
 import ssl
 from contextlib import AsyncExitStack, aclosing
@@ -12,31 +13,46 @@ import httpx
 import pytest
 from PIL import Image
 
-from deploy.local_stack import PROCESS_NAMES, LocalStack
+from deploy.local_stack import LocalStack
+from deploy.tests.settings import SERVER_NAMES, build_settings
 from safety_alert.clock import SystemClock
-from safety_alert.config import Settings
 from safety_alert.runtime import Runtime
 from tests.deliveries.certificates import create_certificate
 from tests.deliveries.receivers import WebhookReceiver, serve_http
 from tests.support.callers import create_user  # noqa: F401
 from tests.support.sockets import RecordingSocket
 
+# Only faults/ needs a worker.
+PROCESS_NAMES = ["redis", *SERVER_NAMES, "nginx"]
+
+
+def pytest_configure():
+    # The default handler would exit without stopping the child processes.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+
 
 @pytest.fixture(scope="session")
-def variables(database_url, tmp_path_factory):
+def common_variables():
     with socket.socket() as closed_socket:
         closed_socket.bind(("127.0.0.1", 0))
         yield {
-            "DATABASE_URL": database_url,
-            "DATABASE_POOL_SIZE": "2",
             "PUBLIC_BASE_URL": "https://safety.example.com",
             "JWT_SECRET": "test-secret-with-at-least-32-bytes",
             "METRICS_TOKEN": "metrics-token-with-at-least-32-bytes",
             "OIDC_ISSUER": f"http://127.0.0.1:{closed_socket.getsockname()[1]}",
             "OIDC_CLIENT_ID": "safety-alert",
             "OIDC_REDIRECT_URIS": "com.corporatesafetyalert.app://auth/callback",
-            "UPLOAD_DIRECTORY": str(tmp_path_factory.mktemp("uploads")),
         }
+
+
+@pytest.fixture(scope="session")
+def variables(common_variables, database_url, tmp_path_factory):
+    return {
+        **common_variables,
+        "DATABASE_URL": database_url,
+        "DATABASE_POOL_SIZE": "2",
+        "UPLOAD_DIRECTORY": str(tmp_path_factory.mktemp("uploads")),
+    }
 
 
 @pytest.fixture(scope="session")
@@ -51,7 +67,10 @@ def ssl_context(certificate_path):
 
 @pytest.fixture(scope="session")
 def shared_stack(variables, certificate_path, tmp_path_factory):
-    with LocalStack(tmp_path_factory.mktemp("stack"), variables, certificate_path.parent) as stack:
+    directory = tmp_path_factory.mktemp("stack")
+    with LocalStack(
+        directory, variables, certificate_path.parent, process_names=PROCESS_NAMES
+    ) as stack:
         yield stack
 
 
@@ -74,8 +93,7 @@ def app():
 
 @pytest.fixture
 async def runtime(variables):
-    settings = Settings(**{name.lower(): value for name, value in variables.items()})
-    async with aclosing(Runtime(settings, SystemClock())) as runtime:
+    async with aclosing(Runtime(build_settings(variables), SystemClock())) as runtime:
         yield runtime
 
 

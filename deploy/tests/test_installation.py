@@ -1,55 +1,61 @@
-"""Installs the server outside the checkout, with only the dependencies that it declares."""
+"""Installs the server from a git URL, outside the checkout, with only its declared dependencies."""
 
 import re
 import subprocess
 import sys
 import venv
+from importlib.metadata import distribution, distributions
 from pathlib import Path
 
 import pytest
+from packaging.requirements import Requirement
 
 from deploy.local_stack import LocalStack
 from tests.support.database import create_temporary_database
 
-REPOSITORY_DIRECTORY = Path(__file__).parents[2]
-PIP_COMMAND = [sys.executable, "-m", "pip", "--quiet"]
+GIT_URL = f"git+{Path(__file__).parents[2].as_uri()}#subdirectory=backend"
 
 
-def install_in_new_environment(directory, *arguments):
+def list_dependencies(requirement_texts, extras=()):
+    """Yield the installed distribution of each requirement that applies, and of its own."""
+    for requirement in map(Requirement, requirement_texts):
+        marker = requirement.marker
+        if marker is None or any(marker.evaluate({"extra": extra}) for extra in ("", *extras)):
+            dependency = distribution(requirement.name)
+            yield dependency
+            yield from list_dependencies(dependency.requires or [], requirement.extras)
+
+
+def link_dependencies(site_packages):
+    """Links to this environment's locked versions save a download and a compilation."""
+    [server] = distributions(path=[str(site_packages)])
+    dependencies = {item.name: item for item in list_dependencies(server.requires)}
+    targets = {
+        dependency.locate_file(file.parts[0])
+        for dependency in dependencies.values()
+        for file in dependency.files
+        # Scripts lie outside site-packages.
+        if file.parts[0] != ".."
+    }
+    for target in targets:
+        (site_packages / target.name).symlink_to(target)
+
+
+@pytest.fixture(scope="module")
+def virtual_environment(tmp_path_factory):
+    """pip builds the wheel from the last commit, so uncommitted changes are not in it."""
+    directory = tmp_path_factory.mktemp("environment")
     venv.create(directory, symlinks=True)
-    command = [*PIP_COMMAND, "--python", directory, "install", "--no-compile", *arguments]
-    subprocess.run(command, check=True)
-
-
-@pytest.fixture(scope="module")
-def wheel_environment(tmp_path_factory):
-    directory = tmp_path_factory.mktemp("wheel")
-    options = ["--no-deps", "--wheel-dir", directory]
-    subprocess.run([*PIP_COMMAND, "wheel", *options, REPOSITORY_DIRECTORY / "backend"], check=True)
-    install_in_new_environment(directory, *directory.glob("*.whl"))
-    return directory
-
-
-@pytest.fixture(scope="module")
-def git_environment(tmp_path_factory, wheel_environment):
-    """Has its own copy of the server, and shares the wheel's dependencies to save a download."""
-    directory = tmp_path_factory.mktemp("git")
-    url = f"git+{REPOSITORY_DIRECTORY.as_uri()}#subdirectory=backend"
-    install_in_new_environment(directory, "--no-deps", url)
+    pip_command = [sys.executable, "-m", "pip", "--quiet", "--python", directory]
+    subprocess.run([*pip_command, "install", "--no-deps", GIT_URL], check=True)
     [site_packages] = directory.glob("lib/*/site-packages")
-    dependency_directory = wheel_environment / site_packages.relative_to(directory)
-    (site_packages / "dependencies.pth").write_text(str(dependency_directory))
+    link_dependencies(site_packages)
     return directory
 
 
-@pytest.fixture(scope="module", params=["wheel_environment", "git_environment"])
-def virtual_environment(request):
-    return request.getfixturevalue(request.param)
-
-
 @pytest.fixture(scope="module")
-def variables(variables, virtual_environment):
-    """Gives each installation its own empty database."""
+def variables(variables):
+    """An empty database makes the installation run its own migrations."""
     with create_temporary_database() as database_url:
         yield {**variables, "DATABASE_URL": database_url}
 
