@@ -72,7 +72,7 @@ test('a drill is labelled on its screen, on Home and in the history', async ({
   await expect(phone.getButton(/^DRILL: Fire/)).toBeVisible();
 });
 
-test.describe('offline after a restart', () => {
+test.describe('with a plan and an assembly point, offline after a restart', () => {
   test.beforeEach(async ({ phone, dispatch }) => {
     const { api } = await phone.launchSignedIn();
     await publishAlert(dispatch, await fetchFireContentIds(api));
@@ -82,6 +82,12 @@ test.describe('offline after a restart', () => {
     await phone.setAirplaneMode(true);
     await phone.restartApp();
     await phone.pressButton(/Fire in the Warehouse/);
+  });
+
+  test('an alert’s plan opens', async ({ phone }) => {
+    await phone.pressButton(/^Fire evacuation plan/);
+
+    await expect(phone.getText(/When the alarm sounds, leave at once/)).toBeVisible();
   });
 
   test('an alert’s assembly point opens on the map', async ({ phone, page }) => {
