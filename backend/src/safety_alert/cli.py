@@ -1,14 +1,43 @@
 """The `safety-alert` command."""
 
-import typer
+from importlib import import_module
+from typing import Any
 
-from safety_alert.commands import accounts, check_config, content, server, worker
+import typer
+from typer.core import TyperGroup
+
+COMMAND_MODULES = {
+    "migrate": "server",
+    "serve": "server",
+    "worker": "worker",
+    "check-config": "check_config",
+    "grant-role": "accounts",
+    "revoke-role": "accounts",
+    "create-api-key": "accounts",
+    "list-api-keys": "accounts",
+    "revoke-api-key": "accounts",
+    "import": "content",
+}
+
+
+class LazyCommandGroup(TyperGroup):
+    """Imports only the invoked subcommand, so that none waits for the libraries of the others."""
+
+    def list_commands(self, ctx: Any) -> list[str]:
+        return list(COMMAND_MODULES)
+
+    def get_command(self, ctx: Any, cmd_name: str) -> Any:
+        if cmd_name not in COMMAND_MODULES:
+            return None
+        module = import_module(f"safety_alert.commands.{COMMAND_MODULES[cmd_name]}")
+        return typer.main.get_group(module.app).get_command(ctx, cmd_name)
+
 
 app = typer.Typer(
-    help="Run and administer a Corporate Safety Alert server.",
-    no_args_is_help=True,
-    add_completion=False,
-    pretty_exceptions_enable=False,
+    cls=LazyCommandGroup, no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False
 )
-for module in (server, worker, check_config, accounts, content):
-    app.add_typer(module.app)
+
+
+@app.callback()
+def describe_program() -> None:
+    """Run and administer a Corporate Safety Alert server."""

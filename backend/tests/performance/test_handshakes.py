@@ -6,12 +6,13 @@ import pytest
 import socketio
 import websockets
 from engineio.async_socket import AsyncSocket
+from sqlalchemy import event
 
 from safety_alert.main import create_app
 from safety_alert.realtime import handshakes
 from safety_alert.realtime.hub import Audience
 from safety_alert.runtime import Runtime
-from safety_alert.services.authentication import authenticate_token
+from safety_alert.services.authentication import authenticate_tokens
 from tests.support.application import serve_asgi_app
 from tests.support.polling import wait_until
 
@@ -37,14 +38,20 @@ def pause_authentication(monkeypatch):
     """Hold each later handshake between its database lookup and its registration."""
     pause = SimpleNamespace(reached=asyncio.Event(), released=asyncio.Event())
 
-    async def authenticate_and_wait(transaction, token):
-        principal = await authenticate_token(transaction, token)
+    async def authenticate_and_wait(transaction, tokens):
+        results = await authenticate_tokens(transaction, tokens)
         pause.reached.set()
         await pause.released.wait()
-        return principal
+        return results
 
-    monkeypatch.setattr(handshakes, "authenticate_token", authenticate_and_wait)
+    monkeypatch.setattr(handshakes, "authenticate_tokens", authenticate_and_wait)
     return pause
+
+
+async def authenticate_together(app, *tokens):
+    authenticator = app.state.hub.authenticator
+    attempts = [authenticator.authenticate_handshake({"token": token}) for token in tokens]
+    return await asyncio.gather(*attempts, return_exceptions=True)
 
 
 async def send_handshake(server_url, token):
@@ -53,6 +60,31 @@ async def send_handshake(server_url, token):
     await connection.recv()
     await connection.send(f'40{{"token":"{token}"}}')
     return connection
+
+
+async def test_concurrent_handshakes_share_one_query(app, runtime, employee, other_employee):
+    statements = []
+    event.listen(
+        runtime.engine.sync_engine,
+        "after_cursor_execute",
+        lambda *arguments: statements.append(arguments),
+    )
+
+    principals = await authenticate_together(app, employee.token, other_employee.token)
+
+    assert [str(principal.id) for principal in principals] == [employee.id, other_employee.id]
+    assert len(statements) == 1
+
+
+@pytest.mark.parametrize(
+    "invalid_token",
+    ["a.b.c", "sak_unknown", "sak_\ud800", "é.é.é", "W1tb" * 3000 + ".e30.AA"],
+    ids=range(5),
+)
+async def test_invalid_token_fails_only_its_own_handshake(app, employee, invalid_token):
+    error, principal = await authenticate_together(app, invalid_token, employee.token)
+
+    assert (error.code, str(principal.id)) == ("unauthenticated", employee.id)
 
 
 async def test_revocation_during_authentication_refuses_the_socket(

@@ -34,9 +34,9 @@ async def reencode_photo(upload: BinaryIO, field_name: str) -> bytes:
             f"{field_name}: must have at most {MAX_PIXEL_COUNT} pixels",
             code="photo_too_many_pixels",
         ) from None
-    # Pillow raises many types for a malformed file, and their messages can quote its metadata.
     except MemoryError:
         raise UnavailableError(f"{field_name}: not enough memory; retry the request") from None
+    # Pillow raises many types for a malformed file, and their messages can quote its metadata.
     except Exception:
         raise InvalidInputError(
             f"{field_name}: must be a complete JPEG file", code="photo_not_jpeg"

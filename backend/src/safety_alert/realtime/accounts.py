@@ -9,12 +9,12 @@ from safety_alert.services.access_changes import AccessTopic, reload_principals
 from safety_alert.services.events import RecordEvent
 from safety_alert.services.principals import Principal
 
-# Bounds the parameter count of one query, and the time for which its rows block the event loop.
+# Bounds the time for which the rows of one query block the event loop.
 BATCH_SIZE = 500
 
 
 async def reauthorize_all_sockets(hub: SocketHub) -> None:
-    hub.authenticator.invalidate_pending_results()
+    hub.authenticator.invalidate_pending_results(None)
     for audience in (Audience.CONSOLE, Audience.EMPLOYEE):
         sockets = list(hub.principals[audience].items())
         for index in range(0, len(sockets), BATCH_SIZE):
@@ -26,7 +26,7 @@ router = SocketRouter(recovery_handlers=[reauthorize_all_sockets])
 
 @router.relay_topics(AccessTopic.CHANGED)
 async def relay_access_change(hub: SocketHub, event: RecordEvent) -> None:
-    hub.authenticator.invalidate_pending_results()
+    hub.authenticator.invalidate_pending_results(event.record_id)
     for audience, principals in hub.principals.items():
         participants = hub.servers[audience].manager.get_participants("/", str(event.record_id))
         sockets = {

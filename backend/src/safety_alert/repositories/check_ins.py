@@ -1,9 +1,10 @@
 from collections.abc import Sequence
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass, fields
 from datetime import datetime
-from uuid import UUID
+from functools import cache
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import Executable, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,22 +26,34 @@ async def upsert_check_in(
     session: AsyncSession, notification_id: UUID, person_id: UUID, answer: CheckInAnswer
 ) -> CheckInRow | None:
     """Store `answer` and return its row, or return None if it is a repeat or is out of date."""
-    columns = asdict(answer)
+    statement = _build_upsert(
+        needs_help=answer.status is CheckInStatus.NEED_HELP,
+        has_device_time=answer.device_answered_at is not None,
+    )
+    keys = {"id": uuid4(), "notification_id": notification_id, "person_id": person_id}
+    row: CheckInRow | None = await session.scalar(statement, keys | vars(answer))
+    return row
+
+
+@cache
+def _build_upsert(*, needs_help: bool, has_device_time: bool) -> Executable:
+    statement = insert(CheckInRow).values(
+        {column: bindparam(column.name) for column in CheckInRow.__table__.c}
+    )
+    answer = statement.excluded
+    columns = {field.name: answer[field.name] for field in fields(CheckInAnswer)}
     is_change = CheckInRow.status != answer.status
     # A slow device clock must never discard a request for help.
-    if answer.status is not CheckInStatus.NEED_HELP:
+    if not needs_help:
         is_change &= CheckInRow.answered_at <= answer.answered_at
-    if answer.device_answered_at is None:
-        del columns["device_answered_at"]
-    else:
+    if has_device_time:
         is_change &= CheckInRow.device_answered_at.is_distinct_from(answer.device_answered_at)
-    return await session.scalar(
-        insert(CheckInRow)
-        .values(notification_id=notification_id, person_id=person_id, **columns)
-        .on_conflict_do_update(
+    else:
+        del columns["device_answered_at"]
+    return select(CheckInRow).from_statement(
+        statement.on_conflict_do_update(
             index_elements=["notification_id", "person_id"], set_=columns, where=is_change
-        )
-        .returning(CheckInRow)
+        ).returning(CheckInRow)
     )
 
 

@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,11 +22,13 @@ class SessionUser(NamedTuple):
 
 
 _USERS, _SESSIONS = UserRow.__table__, UserSessionRow.__table__
-# Every request runs it, so it is built once and bypasses the ORM.
-_SELECT_SESSION_USER = (
-    select(*_USERS.c[SessionUser._fields])
-    .join(_SESSIONS)
-    .where(_SESSIONS.c.id == bindparam("session_id"), _USERS.c.deactivated_at.is_(None))
+# Every request and handshake runs one of these, so they are built once and bypass the ORM.
+_SELECT_ACTIVE_USERS = (
+    select(*_USERS.c[SessionUser._fields]).join(_SESSIONS).where(_USERS.c.deactivated_at.is_(None))
+)
+_SELECT_SESSION_USER = _SELECT_ACTIVE_USERS.where(_SESSIONS.c.id == bindparam("session_id"))
+_SELECT_SESSION_USERS = _SELECT_ACTIVE_USERS.add_columns(_SESSIONS.c.id).where(
+    _SESSIONS.c.id == any_(bindparam("session_ids", type_=ARRAY(Uuid)))
 )
 
 
@@ -54,13 +56,9 @@ async def find_active_user_by_session(
 
 async def map_active_users_by_session(
     session: AsyncSession, session_ids: Collection[UUID]
-) -> dict[UUID, UserRow]:
-    rows = await session.execute(
-        select(UserSessionRow.id, UserRow)
-        .join(UserRow)
-        .where(UserSessionRow.id.in_(session_ids), UserRow.deactivated_at.is_(None))
-    )
-    return {row.id: row.UserRow for row in rows}
+) -> dict[UUID, SessionUser]:
+    rows = await session.execute(_SELECT_SESSION_USERS, {"session_ids": list(session_ids)})
+    return {session_id: SessionUser(*columns) for *columns, session_id in rows}
 
 
 async def list_users_by_email(session: AsyncSession, email: str) -> Sequence[UserRow]:
