@@ -1,8 +1,9 @@
 from datetime import datetime, timedelta
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, text, update
+from sqlalchemy import Executable, bindparam, delete, func, select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -25,6 +26,15 @@ async def lease_due_deliveries(
 
     Concurrent callers rank the same rows first, so SKIP LOCKED does not raise the limit.
     """
+    parameters = {"now": now, "lease_end": now + lease_duration}
+    rows = await session.execute(_build_lease_statement(concurrency_limit), parameters)
+    return [Attempt(*row) for row in rows]
+
+
+@cache
+def _build_lease_statement(concurrency_limit: int) -> Executable:
+    """Every process runs it just as it relays a panic or an alert, so it is built once."""
+    now = bindparam("now", type_=DeliveryRow.next_attempt_at.type)
     rank = func.row_number().over(
         partition_by=DeliveryRow.concurrency_key,
         order_by=(
@@ -46,14 +56,13 @@ async def lease_due_deliveries(
         .where(func.coalesce(DeliveryRow.lease_expires_at, DeliveryRow.next_attempt_at) <= now)
         .with_for_update(of=DeliveryRow, skip_locked=True)
     )
-    rows = await session.execute(
+    return (
         update(DeliveryRow)
         .where(DeliveryRow.id == func.any(func.array(available_ids.scalar_subquery())))
-        .values(next_attempt_at=now, lease_expires_at=now + lease_duration)
+        .values(next_attempt_at=now, lease_expires_at=bindparam("lease_end"))
         .returning(DeliveryRow.id, DeliveryRow.attempt_count + 1)
         .execution_options(synchronize_session=False)
     )
-    return [Attempt(*row) for row in rows]
 
 
 async def start_attempt(
