@@ -72,16 +72,16 @@ services:
   api-1:
     <<: *backend
     command: serve --port 8004
-    cpu_shares: 64
+    cpu_shares: 256
   api-2:
     <<: *backend
     command: serve --port 8005
-    cpu_shares: 64
+    cpu_shares: 256
 
   worker:
     <<: *backend
     command: worker
-    cpu_shares: 64
+    cpu_shares: 256
     # Longer than one delivery attempt.
     stop_grace_period: 20s
 

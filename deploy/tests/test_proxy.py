@@ -55,6 +55,9 @@ async def test_alert_reaches_the_employee_socket(connect_socket, employee, publi
         ("/console/panics", "priority"),
         ("/pings?parentType=panic", "priority"),
         ("/pings?parentType=walk", "api"),
+        ("/console/notifications", "priority"),
+        (f"/console/notifications/{UUID(int=0)}/end", "priority"),
+        (f"/console/notifications/{UUID(int=0)}/check-ins", "api"),
         ("/notifications", "api"),
     ],
 )
