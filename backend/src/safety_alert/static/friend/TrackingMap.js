@@ -41,6 +41,7 @@ export class TrackingMap {
     };
     this.#map = leaflet.map(element, options).fitWorld();
     this.#map.on('dragstart dblclick', () => this.#stopFollowing());
+    this.#map.on('resize', () => this.#isFollowing && this.#frameMarkers());
     element.addEventListener('keydown', ({ key }) => key !== 'Tab' && this.#stopFollowing());
     element.addEventListener('wheel', () => this.#stopFollowing(), { passive: true });
     element.addEventListener('touchmove', () => this.#stopFollowing(), { passive: true });

@@ -79,13 +79,15 @@
   justify-content: center;
   gap: 8px;
   min-height: 56px;
-  padding: 8px 20px;
+  padding: 8px 12px;
   border: 1.5px solid transparent;
   border-radius: 24px;
   background: none;
   color: var(--primary);
   font: inherit;
   font-weight: 700;
+  line-height: 1.2;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

@@ -4,7 +4,26 @@
   max-width: 30rem;
   min-height: 100dvh;
   margin: 0 auto;
-  padding: 20px 20px max(16px, env(safe-area-inset-bottom));
+  padding: 20px 20px 0;
+}
+
+.footer {
+  padding-block: 12px max(12px, env(safe-area-inset-bottom));
+  background: var(--page);
+}
+
+/* A shorter window, such as a phone in landscape, needs its whole height for the content. */
+@media (min-height: 440px) {
+  .footer {
+    position: sticky;
+    bottom: 0;
+  }
+}
+
+@media (max-height: 700px) {
+  .message .badge-large {
+    display: none;
+  }
 }
 
 .brand {
@@ -52,18 +71,20 @@ dialog::backdrop {
 .map-layout {
   position: relative;
   z-index: 1;
-  display: grid;
-  grid-template: 'summary' auto 'viewport' minmax(120px, 1fr) 'sheet' auto / minmax(0, 1fr);
+  display: flex;
+  flex-direction: column;
   min-height: 100dvh;
   pointer-events: none;
 }
 
 #map-viewport {
   display: flex;
+  flex: 1 0 120px;
   flex-flow: column wrap;
   grid-area: viewport;
   place-content: end;
   gap: 8px;
+  min-height: 0;
   padding: 12px 16px;
 }
 
@@ -97,10 +118,18 @@ dialog::backdrop {
 
 .sheet {
   grid-area: sheet;
-  padding: 20px 20px max(12px, env(safe-area-inset-bottom));
+  padding: 20px 20px 4px;
   border-width: 1px 0 0;
   border-radius: 32px 32px 0 0;
   text-align: center;
+}
+
+.map-layout .footer {
+  grid-area: footer;
+  margin: 0;
+  padding-inline: 20px;
+  background: var(--card);
+  pointer-events: auto;
 }
 
 #position-quality {
@@ -117,7 +146,7 @@ dialog::backdrop {
     width: 100%;
     min-height: 0;
     margin: auto;
-    padding: 28px 32px 20px;
+    padding: 28px 32px 8px;
     border: 1px solid var(--border);
     border-radius: 32px;
     background: var(--card);
@@ -128,18 +157,33 @@ dialog::backdrop {
     margin: 16px 0;
   }
 
+  .footer {
+    background: var(--card);
+  }
+
   .map-layout {
-    grid-template: 'summary viewport' auto 'sheet viewport' auto '. viewport' 1fr / 25rem 1fr;
-    gap: 12px;
+    display: grid;
+    grid-template:
+      'summary viewport' auto
+      'sheet viewport' auto
+      'footer viewport' auto
+      '. viewport' 1fr / 25rem 1fr;
+    column-gap: 12px;
     padding: 24px 8px 12px max(24px, env(safe-area-inset-left));
   }
 
   .summary {
-    margin: 0;
+    margin: 0 0 12px;
   }
 
   .sheet {
-    border-width: 1px;
-    border-radius: 24px;
+    border-width: 1px 1px 0;
+    border-radius: 24px 24px 0 0;
+  }
+
+  .map-layout .footer {
+    border: 1px solid var(--border);
+    border-top: 0;
+    border-radius: 0 0 24px 24px;
   }
 }

@@ -37,7 +37,7 @@
       <a id="maps-link">{{ parts.icon("map") }} Open in maps</a>
     </div>
     {% endif %}
-    <div class="actions">{% block actions %}{% endblock %}</div>
   </section>
+  <div class="actions footer">{% block actions %}{% endblock %}</div>
 </div>
 {% endblock %}

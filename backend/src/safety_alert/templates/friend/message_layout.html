@@ -6,6 +6,6 @@
     {% block message %}{% endblock %}
     {% if status %}{{ parts.offline_notice() }}{% endif %}
   </div>
-  <div class="actions">{% block actions %}{% endblock %}</div>
+  <div class="actions footer">{% block actions %}{% endblock %}</div>
 </div>
 {% endblock %}
