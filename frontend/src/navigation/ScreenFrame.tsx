@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Portal } from 'react-native-paper';
 
+import { ModalHost } from '../components/common';
 import { ScreenFailureScreen } from '../screens/shared/ScreenFailureScreen';
 import { UndialledNumberSheet } from '../screens/shared/UndialledNumberSheet';
 
@@ -10,9 +10,9 @@ import { UndialledNumberSheet } from '../screens/shared/UndialledNumberSheet';
 export function ScreenFrame({ children }: PropsWithChildren): ReactElement {
   const isFocused = useIsFocused();
   return (
-    <Portal.Host>
+    <ModalHost>
       <ErrorBoundary FallbackComponent={ScreenFailureScreen}>{children}</ErrorBoundary>
       {isFocused && <UndialledNumberSheet />}
-    </Portal.Host>
+    </ModalHost>
   );
 }

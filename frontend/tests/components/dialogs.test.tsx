@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Text } from 'react-native';
 
-import { ActionSheet, ConfirmDialog } from '../../src/components/common';
+import { ActionSheet, ConfirmDialog, ModalHost, ModalSheet } from '../../src/components/common';
 import { ThemeProvider } from '../../src/theme';
 
 jest.useFakeTimers();
@@ -45,6 +45,32 @@ describe('ConfirmDialog', () => {
     screen.rerender(<ConfirmDialog visible={false} {...props} />);
 
     expect(screen.queryByRole('button', { name: 'Yes' })).toBeNull();
+  });
+});
+
+describe('ModalHost', () => {
+  function createScreen(isSheetVisible: boolean) {
+    return (
+      <ModalHost>
+        <Text>Screen content</Text>
+        <ModalSheet visible={isSheetVisible} title="Sheet" footer={null} onDismiss={jest.fn()} />
+      </ModalHost>
+    );
+  }
+
+  test('hides the screen from screen readers while a sheet is open', () => {
+    render(createScreen(true), { wrapper: ThemeProvider });
+
+    expect(screen.queryByText('Screen content')).toBeNull();
+    expect(screen.getByText('Sheet')).toBeOnTheScreen();
+  });
+
+  test('exposes the screen again once the sheet closes', () => {
+    render(createScreen(true), { wrapper: ThemeProvider });
+
+    screen.rerender(createScreen(false));
+
+    expect(screen.getByText('Screen content')).toBeOnTheScreen();
   });
 });
 

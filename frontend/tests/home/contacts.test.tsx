@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   api,
   device,
+  launchApp,
   launchSignedIn,
   pressButton,
   restartApp,
@@ -57,6 +58,18 @@ test('contacts open after sign-out', async () => {
   await pressButton('Contacts');
 
   expect(screen.getByText('First aid')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Site security', '+441632960100'],
+  ['Emergency services', '999'],
+])('%s can be called before the first sign-in', async (name, phone) => {
+  await launchApp();
+  await pressButton('Contacts');
+
+  await pressButton(new RegExp(`Call ${name}`));
+
+  expect(device.links.getOpenedLinks()).toMatchObject([{ kind: 'dialer', phone }]);
 });
 
 test('a failed first download can be retried', async () => {

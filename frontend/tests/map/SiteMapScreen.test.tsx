@@ -16,6 +16,7 @@ import {
   pressButton,
   restartApp,
   runAction,
+  services,
   setOnline,
 } from '../support/testApp';
 
@@ -169,6 +170,19 @@ describe('states', () => {
 
     expect(screen.getByText('Offline. Showing the saved map.')).toBeOnTheScreen();
     expect(screen.getByText('Assembly Point B')).toBeOnTheScreen();
+  });
+
+  test('a map that could not be written is not called saved', async () => {
+    await launchSignedIn();
+    device.files.setWritesFailing(true);
+    await runAction(() => services.content.queryClient.invalidateQueries());
+    await advanceSeconds(2);
+    await setOnline(false);
+
+    await openTab('Map');
+    await advanceSeconds(1);
+
+    expect(screen.getByText(/Couldn’t save the map/)).toBeOnTheScreen();
   });
 
   test('a skeleton shows during the first download', async () => {

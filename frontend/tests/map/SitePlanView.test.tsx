@@ -93,6 +93,18 @@ test('a new fix re-renders no shape, label or point marker', () => {
   expect(getRenderedProps().filter((props) => previousProps.includes(props))).toHaveLength(5);
 });
 
+test('a label moves out from under the position dot', () => {
+  renderMap({
+    sitePlan: createSitePlan(createBuilding('Warehouse', 0, 0)),
+    points: [],
+    userFix: createFix(0, 0),
+  });
+
+  const { offsetY } = screen.UNSAFE_getByType(FeatureLabelText).props.label;
+
+  expect(Math.abs(offsetY)).toBeGreaterThan(20);
+});
+
 test('a tap reports the coordinates under the finger, also with an empty site plan', async () => {
   const onMapPress = jest.fn();
   renderMap({ sitePlan: createSitePlan(), points: [], siteCenter: SITE_CENTER, onMapPress });

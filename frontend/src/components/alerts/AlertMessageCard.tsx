@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  label: { flexShrink: 1 },
+  label: { marginTop: 0, flexShrink: 1 },
 });

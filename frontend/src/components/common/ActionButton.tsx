@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { getSurfaceColors, type SurfaceColors, type SurfaceVariant } from './surfaceColors';
+import { useIsNarrowWindow } from './useWindowClass';
 import {
   emergencyColors,
   radii,
@@ -21,6 +22,7 @@ type ButtonVariant = SurfaceVariant | 'outline' | 'text' | 'inverse';
 export interface ButtonAction {
   label: string;
   onPress: () => void;
+  /** Omitted when large text needs the width. */
   icon?: IconName;
   /** Shows a spinner instead of `icon` and ignores presses. */
   loading?: boolean;
@@ -72,6 +74,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps): ReactElement {
   const { colors } = useAppTheme();
+  const isNarrow = useIsNarrowWindow();
   const { background, foreground } = disabled
     ? getDisabledColors(colors, variant)
     : getButtonColors(colors, variant, tone);
@@ -91,7 +94,7 @@ export function ActionButton({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={foreground} />}
-      {icon && !loading && <Icon name={icon} size={22} color={foreground} />}
+      {icon && !loading && !isNarrow && <Icon name={icon} size={22} color={foreground} />}
       <AppText variant="button" align="center" style={[styles.label, { color: foreground }]}>
         {label}
       </AppText>

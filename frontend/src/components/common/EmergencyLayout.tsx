@@ -4,13 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenFooter } from './ScreenFooter';
+import { useScrollOverflow } from './useScrollOverflow';
 import { emergencyColors, type EmergencyStage, radii, spacing, useAppTheme } from '../../theme';
 
 interface EmergencyLayoutProps {
   /** Selects the colour of the head. */
   stage: EmergencyStage;
   /** A fixed row above the head, for controls that must never scroll away. */
-  topBar?: ReactNode;
+  topBar: ReactNode;
   /** Content on the colour, usually `EmergencyHead`. It scrolls with the sheet. */
   head: ReactNode;
   /** Cards on the sheet. */
@@ -29,18 +30,24 @@ export function EmergencyLayout({
 }: EmergencyLayoutProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollProps } = useScrollOverflow(spacing.sm);
   return (
     <View
       style={[styles.fill, { backgroundColor: emergencyColors[stage], paddingTop: insets.top }]}
     >
       <StatusBar style="light" />
-      {topBar ? <View style={styles.topBar}>{topBar}</View> : null}
-      <ScrollView bounces={false} style={styles.fill} contentContainerStyle={styles.scrollContent}>
+      <View style={styles.topBar}>{topBar}</View>
+      <ScrollView
+        {...scrollProps}
+        bounces={false}
+        style={styles.fill}
+        contentContainerStyle={styles.scrollContent}
+      >
         <View style={styles.head}>{head}</View>
         <View style={[styles.sheet, { backgroundColor: colors.page }]}>{children}</View>
       </ScrollView>
       <View style={{ backgroundColor: colors.page, paddingBottom: insets.bottom }}>
-        <ScreenFooter>{footer}</ScreenFooter>
+        <ScreenFooter hasDivider={isOverflowing}>{footer}</ScreenFooter>
       </View>
     </View>
   );
@@ -57,7 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   scrollContent: { flexGrow: 1 },
-  head: { gap: spacing.md, padding: spacing.page, paddingTop: spacing.lg },
+  head: { gap: spacing.md, padding: spacing.page, paddingTop: spacing.sm },
   sheet: {
     flexGrow: 1,
     gap: spacing.md,

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { PressableScale } from './PressableScale';
+import { useIsNarrowWindow } from './useWindowClass';
 import { sizes, spacing, type Tone } from '../../theme';
 
 interface InfoRowProps {
@@ -34,10 +35,12 @@ export function InfoRow({
   onPress,
   'aria-label': ariaLabel,
 }: InfoRowProps): ReactElement {
+  // Large text needs the width of the leading decoration.
+  const isNarrow = useIsNarrowWindow();
   const isTrailingText = typeof trailing === 'string';
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tone={tone} size={36} /> : leading}
+      {!isNarrow && (icon ? <IconCircle icon={icon} tone={tone} size={36} /> : leading)}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText variant="rowTitle" style={styles.title}>

@@ -1,10 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { ModalHostContext } from './ModalHost';
 import { ScreenFooter } from './ScreenFooter';
+import { useScrollOverflow } from './useScrollOverflow';
 import { radii, spacing, useAppTheme } from '../../theme';
 
 interface ModalSheetProps {
@@ -30,11 +32,15 @@ export function ModalSheet({
 }: ModalSheetProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollProps } = useScrollOverflow(spacing.sm);
   const maxHeight = useWindowDimensions().height - insets.top - spacing.lg;
+  const registerModal = useContext(ModalHostContext);
 
   useEffect(() => {
-    if (visible) Keyboard.dismiss();
-  }, [visible]);
+    if (!visible) return undefined;
+    Keyboard.dismiss();
+    return registerModal?.();
+  }, [visible, registerModal]);
 
   // Not React Native's Modal: iOS cannot present a picker or a second modal while that one closes.
   return (
@@ -53,12 +59,16 @@ export function ModalSheet({
             aria-label={title}
             style={{ maxHeight, paddingBottom: insets.bottom }}
           >
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <ScrollView
+              {...scrollProps}
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
               {leading}
               <AppText variant="header">{title}</AppText>
               {children}
             </ScrollView>
-            <ScreenFooter>{footer}</ScreenFooter>
+            <ScreenFooter hasDivider={isOverflowing}>{footer}</ScreenFooter>
           </View>
         )}
       </Modal>

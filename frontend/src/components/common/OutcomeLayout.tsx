@@ -6,6 +6,7 @@ import { IconCircle } from './IconCircle';
 import { ScreenLayout } from './ScreenLayout';
 import { StatusText } from './StatusText';
 import { SurfaceCard } from './SurfaceCard';
+import { useIsCompactWindow } from './useWindowClass';
 import { radii, spacing, type Tone, useAppTheme } from '../../theme';
 
 interface OutcomeLayoutProps {
@@ -35,10 +36,13 @@ export function OutcomeLayout({
   footer,
 }: OutcomeLayoutProps): ReactElement {
   const { colors } = useAppTheme();
+  const iconSize = useIsCompactWindow() ? 56 : 88;
   return (
     <ScreenLayout header={header} footer={footer} contentStyle={styles.content}>
-      <View style={[styles.ring, { backgroundColor: colors.tones[tone].tint }]}>
-        <IconCircle icon={icon} tone={tone} variant="filled" size={88} />
+      <View
+        style={[styles.ring, { padding: iconSize / 6, backgroundColor: colors.tones[tone].tint }]}
+      >
+        <IconCircle icon={icon} tone={tone} variant="filled" size={iconSize} />
       </View>
       <StatusText title={title} message={message} />
       {summary ? <SurfaceCard style={styles.summary}>{summary}</SurfaceCard> : null}
@@ -52,7 +56,6 @@ const styles = StyleSheet.create({
   ring: {
     alignSelf: 'center',
     marginBottom: spacing.md,
-    padding: spacing.lg,
     borderRadius: radii.pill,
   },
   summary: { marginTop: spacing.md },

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenFooter } from './ScreenFooter';
+import { useScrollOverflow } from './useScrollOverflow';
 import { spacing, useAppTheme } from '../../theme';
 
 interface ScreenLayoutProps {
@@ -46,6 +47,7 @@ export function ScreenLayout({
 }: ScreenLayoutProps): ReactElement {
   const { colors, isDark } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollProps } = useScrollOverflow(spacing.lg);
   const bottomInset = isTabScreen ? 0 : insets.bottom;
   const refreshControl = onRefresh && (
     <RefreshControl
@@ -80,6 +82,7 @@ export function ScreenLayout({
         {header}
         {scrollable ? (
           <ScrollView
+            {...scrollProps}
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
@@ -91,7 +94,7 @@ export function ScreenLayout({
         ) : (
           <View style={[styles.fill, styles.body, contentStyle]}>{children}</View>
         )}
-        <ScreenFooter>{footer}</ScreenFooter>
+        <ScreenFooter hasDivider={isOverflowing}>{footer}</ScreenFooter>
       </View>
     </KeyboardAvoidingView>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
+import { useIsNarrowWindow } from './useWindowClass';
 
 interface SearchFieldProps extends TextFieldProps {
   value: string;
@@ -11,12 +12,13 @@ interface SearchFieldProps extends TextFieldProps {
 /** A search input with a clear button; `label` is its accessible name and default placeholder. */
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { label, value, onChangeText } = props;
+  const isNarrow = useIsNarrowWindow();
   return (
     <TextField
       hideLabel
       role="searchbox"
       icon="search"
-      placeholder={label}
+      placeholder={isNarrow ? 'Search' : label}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -5,6 +5,7 @@ import { ActionButton, type ButtonAction } from './ActionButton';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { StatusText } from './StatusText';
+import { useIsCompactWindow } from './useWindowClass';
 import { spacing, type Tone } from '../../theme';
 
 type StateKind = 'empty' | 'error' | 'offline' | 'permission';
@@ -35,9 +36,10 @@ export function StateMessage({
   action,
 }: StateMessageProps): ReactElement {
   const appearance = APPEARANCES[kind];
+  const iconSize = useIsCompactWindow() ? 56 : 80;
   return (
     <View style={styles.container}>
-      <IconCircle icon={icon ?? appearance.icon} tone={appearance.tone} size={80} />
+      <IconCircle icon={icon ?? appearance.icon} tone={appearance.tone} size={iconSize} />
       <StatusText title={title} message={message} titleVariant="header" />
       {action && <ActionButton {...action} style={styles.action} />}
     </View>

@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
-  label: { flexShrink: 1 },
+  // Tabular digits keep a pill with a ticking time at one width.
+  label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

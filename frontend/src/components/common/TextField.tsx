@@ -12,6 +12,7 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { maxFontScales, radii, shadows, spacing, typography, useAppTheme } from '../../theme';
+import { countCharacters } from '../../utils/text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -54,7 +55,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = inputProps.value?.length ?? 0;
+  const characterCount = countCharacters(inputProps.value ?? '');
   const lineCount = inputProps.multiline ? minLines : 1;
   const minHeight = lineCount * typography.body.lineHeight + 2 * INPUT_PADDING;
 

@@ -7,7 +7,7 @@ import { formatDialableNumber } from '../../utils/phoneNumbers';
 import { AppText, IconCircle, SurfaceCard } from '../common';
 
 interface ContactCardProps {
-  contact: EmergencyContact;
+  contact: Pick<EmergencyContact, 'kind' | 'name' | 'description' | 'phone' | 'extension'>;
   onPress: () => void;
 }
 

@@ -1,6 +1,5 @@
 import type { ContactChannel } from '../../types/generated';
-import type { ChoiceOption, IconName } from '../common';
-import type { TextFieldProps } from '../common/TextField';
+import type { ChoiceOption, IconName, TextFieldProps } from '../common';
 
 export const CHANNEL_ICONS: Record<ContactChannel, IconName> = { sms: 'sms', email: 'mail' };
 

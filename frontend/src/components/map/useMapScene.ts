@@ -14,6 +14,7 @@ import { excludeControls } from './MapControls';
 import { type MapCamera, useMapCamera } from './useMapCamera';
 import type { SiteMapProps } from '../../adapters/siteMap';
 import type { MapPoint } from '../../types/generated';
+import type { Coordinates } from '../../types/geo';
 
 export interface MeasuredMapProps extends SiteMapProps {
   viewport: Viewport;
@@ -60,7 +61,16 @@ function getNextPoint({ point, hiddenPoints, isSelected }: PointCluster): MapPoi
   return members[(members.indexOf(point) + 1) % members.length] ?? point;
 }
 
-/** Computes what both map implementations draw. A new fix leaves every result's identity intact. */
+/** The result keeps its identity while the latitude and longitude are unchanged. */
+function useProjectedPosition(coordinates: Coordinates | null | undefined): Vector | null {
+  const { lat, lng } = coordinates ?? {};
+  return useMemo(
+    () => (lat === undefined || lng === undefined ? null : projectCoordinates({ lat, lng })),
+    [lat, lng],
+  );
+}
+
+/** Computes what both map implementations draw. Of its results, a new fix changes only `labels`. */
 export function useMapScene(props: MeasuredMapProps): MapScene {
   const { sitePlan, points = NO_POINTS, selectedPointId, viewport, onPointPress } = props;
   const features = useMemo(() => projectFeatures(sitePlan), [sitePlan]);
@@ -82,19 +92,28 @@ export function useMapScene(props: MeasuredMapProps): MapScene {
     [points, camera.scale, selectedPointId],
   );
 
-  const { lat: destinationLat, lng: destinationLng } = props.destination ?? {};
-  const visibleContent = useMemo(() => {
-    const bounds = getVisibleBounds(camera, viewport, CULLING_MARGIN_PX);
-    const clusters = allClusters.filter(({ position }) => containsPosition(bounds, position));
-    const markerPositions = clusters.map(({ position }) => position);
-    if (destinationLat !== undefined && destinationLng !== undefined) {
-      markerPositions.push(projectCoordinates({ lat: destinationLat, lng: destinationLng }));
-    }
+  const bounds = useMemo(
+    () => getVisibleBounds(camera, viewport, CULLING_MARGIN_PX),
+    [camera, viewport],
+  );
+  const clusters = useMemo(
+    () => allClusters.filter(({ position }) => containsPosition(bounds, position)),
+    [allClusters, bounds],
+  );
+
+  const destinationPosition = useProjectedPosition(props.destination);
+  const userPosition = useProjectedPosition(props.userFix);
+  const labels = useMemo(() => {
+    const markerPositions = [
+      ...clusters.map(({ position }) => position),
+      destinationPosition,
+      userPosition,
+    ].filter((position) => position !== null);
     const namedFeatures = features.filter(
       ({ labelPosition }) => labelPosition && containsPosition(bounds, labelPosition),
     );
-    return { clusters, labels: layOutLabels(namedFeatures, markerPositions, camera) };
-  }, [allClusters, features, camera, viewport, destinationLat, destinationLng]);
+    return layOutLabels(namedFeatures, markerPositions, camera);
+  }, [clusters, features, bounds, camera, destinationPosition, userPosition]);
 
   const pressCluster = useCallback(
     (cluster: PointCluster) => {
@@ -107,5 +126,5 @@ export function useMapScene(props: MeasuredMapProps): MapScene {
     [onPointPress, zoomToPosition],
   );
 
-  return { ...mapCamera, ...visibleContent, features, pressCluster };
+  return { ...mapCamera, features, clusters, labels, pressCluster };
 }

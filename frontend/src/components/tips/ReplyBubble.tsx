@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextLink } from './TextLink';
 import { describeRefusal, STATUS_TEXTS } from './tipTexts';
-import { spacing, type ThemeColors, useAppTheme } from '../../theme';
+import { spacing } from '../../theme';
 import type { TipReplyView } from '../../types/tips';
 import { formatDayAndTime } from '../../utils/time';
+import { type BubbleVariant, MessageBubble } from '../chat/MessageBubble';
 import { AppText } from '../common';
 
 interface ReplyBubbleProps {
@@ -15,15 +16,10 @@ interface ReplyBubbleProps {
   onDelete: () => void;
 }
 
-function getBubbleColors(
-  { tones, card, border, text, onFill }: ThemeColors,
-  { senderRole, status }: TipReplyView,
-): { backgroundColor: string; borderColor: string; color: string } {
-  if (senderRole !== 'user') return { backgroundColor: card, borderColor: border, color: text };
-  if (status === 'sent')
-    return { backgroundColor: tones.primary.fill, borderColor: tones.primary.fill, color: onFill };
-  const { tint, foreground } = tones[STATUS_TEXTS[status].tone];
-  return { backgroundColor: tint, borderColor: foreground, color: text };
+function getBubbleVariant({ senderRole, status }: TipReplyView): BubbleVariant {
+  if (senderRole !== 'user') return 'incoming';
+  if (status === 'sent') return 'outgoing';
+  return status === 'refused' ? 'failed' : 'pending';
 }
 
 function formatCaption(reply: TipReplyView, now: number): string {
@@ -34,15 +30,15 @@ function formatCaption(reply: TipReplyView, now: number): string {
 }
 
 export function ReplyBubble({ reply, now, onDelete }: ReplyBubbleProps): ReactElement {
-  const { color, ...surfaceColors } = getBubbleColors(useAppTheme().colors, reply);
+  const variant = getBubbleVariant(reply);
   const isOwn = reply.senderRole === 'user';
   return (
     <View style={[styles.reply, isOwn && styles.ownReply]}>
-      <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.staffBubble, surfaceColors]}>
-        <AppText selectable style={{ color }}>
+      <MessageBubble variant={variant}>
+        <AppText selectable tone={variant === 'outgoing' ? 'onFill' : 'default'}>
           {reply.text}
         </AppText>
-      </View>
+      </MessageBubble>
       <AppText
         variant="detail"
         tone={reply.status === 'sent' ? 'secondary' : STATUS_TEXTS[reply.status].tone}
@@ -58,13 +54,4 @@ export function ReplyBubble({ reply, now, onDelete }: ReplyBubbleProps): ReactEl
 const styles = StyleSheet.create({
   reply: { alignItems: 'flex-start', gap: spacing.xs },
   ownReply: { alignItems: 'flex-end' },
-  bubble: {
-    maxWidth: '85%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderWidth: 1,
-    borderRadius: 20,
-  },
-  ownBubble: { borderBottomRightRadius: 6 },
-  staffBubble: { borderBottomLeftRadius: 6 },
 });

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContent } from '../../hooks/useContent';
 import { useForegroundFix } from '../../hooks/useForegroundFix';
 import { useAlertTime } from '../../hooks/useNotifications';
-import { usePlan, usePlans } from '../../hooks/usePlans';
+import { useIsPlanSaved, usePlan } from '../../hooks/usePlans';
 import { spacing } from '../../theme';
 import type { MapPoint, Notification } from '../../types/generated';
 import type { LocationFix } from '../../types/geo';
@@ -27,7 +27,7 @@ export function AlertLinks({ notification }: { notification: Notification }): Re
   const navigation = useAppNavigation();
   const isActive = isActiveNotification(notification, useAlertTime());
   const plan = usePlan(planId);
-  const { hasWriteFailed } = usePlans();
+  const isPlanSaved = useIsPlanSaved(plan);
   const point = useContent('/map-points').body?.items.find(({ id }) => id === assemblyPointId);
   const fix = useForegroundFix(isActive && point !== undefined);
 
@@ -56,7 +56,7 @@ export function AlertLinks({ notification }: { notification: Notification }): Re
         <InfoRow
           icon="menu-book"
           title={plan.title}
-          detail={hasWriteFailed ? 'Open the plan' : 'Saved on this phone'}
+          detail={isPlanSaved ? 'Saved on this phone' : 'Open the plan'}
           onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
         />
       )}

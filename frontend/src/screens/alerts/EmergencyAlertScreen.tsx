@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { AlertLinks } from './AlertLinks';
 import { MissingAlertScreen } from './MissingAlertScreen';
 import { useCheckInSlots } from './useCheckInSlots';
-import { useIsCompactWindow } from './useIsCompactWindow';
 import { AlertContent } from '../../components/alerts/AlertContent';
 import {
   type AlertLabel,
@@ -13,7 +12,13 @@ import {
   STATUS_LABELS,
 } from '../../components/alerts/alertLabels';
 import { AlertTopBar } from '../../components/alerts/AlertTopBar';
-import { ActionButton, Announcement, AppText, EmergencyLayout } from '../../components/common';
+import {
+  ActionButton,
+  Announcement,
+  AppText,
+  EmergencyLayout,
+  useIsCompactWindow,
+} from '../../components/common';
 import { useAlertAlarm, useAlertTime, useDisplayedEntry } from '../../hooks/useNotifications';
 import { usePanicPress } from '../../hooks/usePanic';
 import { useAppServices } from '../../hooks/useServices';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CheckInPanel } from './CheckInPanel';
-import { useIsCompactWindow } from './useIsCompactWindow';
+import { useIsCompactWindow } from '../../components/common';
 import type { InboxEntry } from '../../types/notifications';
 
 /** Returns the alert's check-in panel in the slot where it fits: the footer or the scroll view. */

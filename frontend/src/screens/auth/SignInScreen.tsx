@@ -3,7 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SignInNotice } from './SignInNotice';
-import { ActionButton, AppText, IconCircle, InfoRow, ScreenLayout } from '../../components/common';
+import {
+  ActionButton,
+  AppText,
+  IconCircle,
+  InfoRow,
+  ScreenLayout,
+  useIsCompactWindow,
+} from '../../components/common';
 import { useSite } from '../../hooks/useContent';
 import { useSecurityCall } from '../../hooks/useDialer';
 import { useAppServices } from '../../hooks/useServices';
@@ -14,13 +21,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { session } = useAppServices();
   const siteName = useSite()?.name ?? 'your workplace';
   const callSecurity = useSecurityCall();
+  const isCompact = useIsCompactWindow();
   const signIn = useMutation({ mutationFn: () => session.signIn() });
 
   const footer = (
     <>
       <SignInNotice outcome={signIn.data} />
       <ActionButton
-        icon="login"
+        icon={isCompact ? undefined : 'login'}
         label="Sign in with your work account"
         loading={signIn.isPending}
         onPress={() => signIn.mutate()}
@@ -55,17 +63,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   );
 
   return (
-    <ScreenLayout footer={footer} contentStyle={styles.content}>
+    <ScreenLayout
+      footer={footer}
+      contentStyle={[styles.content, !isCompact && styles.regularContent]}
+    >
       <View style={styles.brand}>
-        <IconCircle icon="shield" size={112} />
-        <AppText variant="display" align="center" style={styles.title}>
+        <IconCircle icon="shield" size={isCompact ? 64 : 112} />
+        <AppText variant="display" align="center" style={!isCompact && styles.regularTitle}>
           Safety Alert
         </AppText>
         <AppText tone="secondary" align="center">
           The official safety app of {siteName}
         </AppText>
       </View>
-      <View style={styles.benefits}>
+      <View style={!isCompact && styles.regularBenefits}>
         <InfoRow
           icon="crisis-alert"
           title="Reach security in seconds"
@@ -87,10 +98,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.xxxl },
+  content: { justifyContent: 'center' },
+  regularContent: { gap: spacing.xxxl },
   brand: { alignItems: 'center', gap: spacing.sm },
-  title: { marginTop: spacing.md },
-  benefits: { gap: spacing.lg, paddingHorizontal: spacing.md },
+  regularTitle: { marginTop: spacing.md },
+  regularBenefits: { gap: spacing.lg, paddingHorizontal: spacing.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
   link: { paddingHorizontal: spacing.xs },
 });

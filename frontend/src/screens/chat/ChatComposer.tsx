@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipButton, ChipRow, FieldError, IconButton, TextField } from '../../components/common';
+import { MessageInput } from '../../components/chat/MessageInput';
+import { ChipButton, ChipRow } from '../../components/common';
 import { useChatDraft } from '../../hooks/useChat';
 import { useUserServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { chatMessageSchema } from '../../validation/chatMessageSchema';
 
 const QUICK_REPLIES = ['I can’t talk', 'Please call me', 'I need an escort', 'Someone is hurt'];
-const MAX_VISIBLE_LINES = 3;
 
 export function ChatComposer(): ReactElement {
   const { chat } = useUserServices();
@@ -30,36 +30,21 @@ export function ChatComposer(): ReactElement {
           ))}
         </ChipRow>
       )}
-      <FieldError message={error?.issues[0]?.message} />
-      <View style={styles.inputRow}>
-        <TextField
-          hideLabel
-          multiline
-          label="Message dispatch"
-          placeholder="Message dispatch"
-          minLines={1}
-          numberOfLines={draft === '' ? 1 : MAX_VISIBLE_LINES}
-          value={draft}
-          onChangeText={(value) => chat.editDraft(value)}
-          style={styles.field}
-        />
-        <IconButton
-          variant="filled"
-          icon="send"
-          label="Send"
-          disabled={!text}
-          onPress={sendDraft}
-          style={styles.sendButton}
-        />
-      </View>
+      <MessageInput
+        label="Message dispatch"
+        placeholder="Message dispatch"
+        shortPlaceholder="Message"
+        value={draft}
+        error={error?.issues[0]?.message}
+        sendLabel="Send"
+        canSend={Boolean(text)}
+        onChangeText={(value) => chat.editDraft(value)}
+        onSend={sendDraft}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   composer: { gap: spacing.sm },
-  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  field: { flex: 1 },
-  // Centres the button on a field of one line.
-  sendButton: { marginBottom: 2 },
 });

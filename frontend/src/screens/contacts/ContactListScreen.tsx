@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { ScreenLayout, SectionLabel, StateMessage } from '../../components/common';
+import { SiteContacts } from './SiteContacts';
+import { NoticeBanner, ScreenLayout, SectionLabel, StateMessage } from '../../components/common';
 import { ContactCard } from '../../components/contacts/ContactCard';
 import { useContent } from '../../hooks/useContent';
 import { useAppServices } from '../../hooks/useServices';
@@ -16,14 +17,15 @@ const SECTIONS: { kind: ContactKind; label: string }[] = [
 export function ContactListScreen(): ReactElement {
   const contacts = useContent('/contacts');
   const { dialer } = useAppServices();
+  const needsSignIn = !contacts.body && !contacts.refreshContent;
 
   function renderSections({ items }: EmergencyContactList): ReactElement | ReactElement[] {
     if (items.length === 0) {
       return (
         <StateMessage
           icon="call"
-          title="No contacts yet"
-          message="Your safety team hasn’t published any. In an emergency, call the emergency services."
+          title="No contact list yet"
+          message="Your safety team hasn’t published one. In an emergency, call the emergency services."
         />
       );
     }
@@ -50,9 +52,18 @@ export function ContactListScreen(): ReactElement {
       refreshing={contacts.isRefreshing}
       onRefresh={contacts.refreshContent}
     >
-      <ContentStates content={contacts} name="contacts">
-        {renderSections}
-      </ContentStates>
+      {!contacts.body?.items.length && <SiteContacts />}
+      {needsSignIn ? (
+        <NoticeBanner
+          tone="neutral"
+          icon="cloud-download"
+          message="Sign in once to save the site’s full contact list on this phone."
+        />
+      ) : (
+        <ContentStates content={contacts} name="contacts">
+          {renderSections}
+        </ContentStates>
+      )}
     </ScreenLayout>
   );
 }

@@ -35,7 +35,7 @@ export function MapNotice({ content, fix, isPointMissing }: MapNoticeProps): Rea
       onPress: content.refreshContent,
     };
     if (isPointMissing)
-      return { message: 'That place isn’t on the map saved on this phone.', action: retryAction };
+      return { message: 'That place isn’t on this phone’s map.', action: retryAction };
     if (content.hasFailed && !content.sitePlan)
       return { message: 'Couldn’t load the buildings and roads.', action: retryAction };
 
@@ -49,6 +49,10 @@ export function MapNotice({ content, fix, isPointMissing }: MapNoticeProps): Rea
         ? 'The location signal is too weak to show distances.'
         : 'Finding your position…';
       return { tone: 'primary', icon: 'location-searching', message };
+    }
+    if (content.hasWriteFailed) {
+      const message = 'Couldn’t save the map for use offline. Free up some space on this phone.';
+      return { icon: 'sd-card-alert', message };
     }
     if (isOnline && !content.hasFailed) return null;
     const title = isOnline ? 'Couldn’t update.' : 'Offline.';

@@ -21,9 +21,10 @@ export function SiteMapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>)
 
   if (points && (points.length > 0 || sitePlan?.features.length)) {
     const hasFailed = pointContent.hasFailed || planContent.hasFailed;
+    const { hasWriteFailed } = pointContent;
     return (
       <SiteMapBrowser
-        content={{ points, sitePlan, hasFailed, isRefreshing, refreshContent }}
+        content={{ points, sitePlan, hasFailed, hasWriteFailed, isRefreshing, refreshContent }}
         params={route.params}
       />
     );

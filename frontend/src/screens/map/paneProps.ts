@@ -8,6 +8,8 @@ export interface MapContent {
   sitePlan: SitePlan | undefined;
   /** Whether the latest download of the points or the plan failed. */
   hasFailed: boolean;
+  /** Whether the latest download could not be written to the device. */
+  hasWriteFailed: boolean;
   isRefreshing: boolean;
   refreshContent: () => Promise<void>;
 }

@@ -13,7 +13,11 @@ export function AcknowledgementRow({ event }: { event: PanicEvent }): ReactEleme
         icon="check"
         tone="success"
         title="Seen by a dispatcher"
-        detail="They may call you or write in the chat"
+        detail={
+          event.details?.cannotTalk
+            ? 'They may write in the chat'
+            : 'They may call you or write in the chat'
+        }
         trailing={formatClockTime(event.acknowledgedAt)}
       />
     );
@@ -25,7 +29,7 @@ export function AcknowledgementRow({ event }: { event: PanicEvent }): ReactEleme
       title="Waiting for a dispatcher"
       detail={
         isDispatchOnline === false
-          ? 'None is online right now'
+          ? 'Nobody is online right now'
           : 'We’ll show you when someone answers'
       }
     />

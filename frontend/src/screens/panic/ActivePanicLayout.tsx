@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { OffSiteNotice } from './OffSiteNotice';
-import { ActionButton, ButtonRow, EmergencyLayout, IconButton } from '../../components/common';
+import { ActionButton, ButtonRow, EmergencyLayout, EmergencyTopBar } from '../../components/common';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUnreadChatCount } from '../../hooks/useChat';
 import { useUserServices } from '../../hooks/useServices';
@@ -10,6 +10,7 @@ import { CallSecurityButton } from '../shared/CallSecurityButton';
 
 interface ActivePanicLayoutProps {
   stage: 'live' | 'queued';
+  status: string;
   head: ReactNode;
   isCallUrgent: boolean;
   children: ReactNode;
@@ -18,6 +19,7 @@ interface ActivePanicLayoutProps {
 /** The frame of a queued or open panic. Its three buttons never need scrolling. */
 export function ActivePanicLayout({
   stage,
+  status,
   head,
   isCallUrgent,
   children,
@@ -49,20 +51,13 @@ export function ActivePanicLayout({
   return (
     <EmergencyLayout
       stage={stage}
-      topBar={
-        <IconButton
-          variant="translucent"
-          icon="arrow-back"
-          label="Back"
-          onPress={navigation.goBack}
-        />
-      }
+      topBar={<EmergencyTopBar status={status} onBack={navigation.goBack} />}
       head={head}
       footer={footer}
     >
-      {children}
       <OffSiteNotice />
       <PanicAlertBanner />
+      {children}
     </EmergencyLayout>
   );
 }

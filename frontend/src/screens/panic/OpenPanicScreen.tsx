@@ -43,7 +43,6 @@ export function OpenPanicScreen({ event }: { event: PanicEvent }): ReactElement 
 
   const head = (
     <EmergencyHead
-      status={`${isOffline ? 'OFFLINE' : 'LIVE'} · ${formatStopwatch(elapsedSeconds)}`}
       icon={isAcknowledged ? 'support-agent' : 'verified-user'}
       title={isAcknowledged ? 'Security has answered' : 'Security notified'}
       message={
@@ -55,7 +54,12 @@ export function OpenPanicScreen({ event }: { event: PanicEvent }): ReactElement 
   );
 
   return (
-    <ActivePanicLayout stage="live" head={head} isCallUrgent={callReason !== null}>
+    <ActivePanicLayout
+      stage="live"
+      status={`${isOffline ? 'OFFLINE' : 'LIVE'} · ${formatStopwatch(elapsedSeconds)}`}
+      head={head}
+      isCallUrgent={callReason !== null}
+    >
       {callReason && <NoticeBanner tone="warning" icon="call" {...CALL_PROMPTS[callReason]} />}
       {refusal && (
         <NoticeBanner

@@ -4,7 +4,13 @@ import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from '
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { canMeasurePosition } from '../../adapters/location';
-import { ActionButton, Announcement, AppText, StatusPill } from '../../components/common';
+import {
+  ActionButton,
+  Announcement,
+  AppText,
+  StatusPill,
+  useIsNarrowWindow,
+} from '../../components/common';
 import { CountdownDial } from '../../components/panic/CountdownDial';
 import { PANIC_COUNTDOWN_MS } from '../../config/panic';
 import { useIsOnline } from '../../hooks/useConnectivity';
@@ -18,7 +24,8 @@ export function PanicCountdownScreen({ deadline }: { deadline: number }): ReactE
   const { panic } = useUserServices();
   const { haptics } = useAppServices().adapters;
   const remainingSeconds = Math.max(1, Math.ceil((deadline - useNow(100)) / 1000));
-  const dialSize = Math.min(256, useWindowDimensions().height * 0.32);
+  const heightRatio = useIsNarrowWindow() ? 0.23 : 0.32;
+  const dialSize = Math.min(256, useWindowDimensions().height * heightRatio);
   const content = canMeasurePosition(useDevicePermissions().locationAvailability)
     ? 'Your name and live location'
     : 'Your name, but not your location,';
@@ -75,7 +82,7 @@ export function PanicCountdownScreen({ deadline }: { deadline: number }): ReactE
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: emergencyColors.countdown },
   content: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.xl, padding: spacing.page },
-  heading: { gap: spacing.md },
+  heading: { alignSelf: 'center', maxWidth: 300, gap: spacing.md },
   dial: { alignItems: 'center', gap: spacing.xxxl },
   cancel: { minHeight: 64, margin: spacing.page, marginTop: spacing.sm },
 });

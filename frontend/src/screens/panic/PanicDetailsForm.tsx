@@ -18,15 +18,15 @@ import { AppHeader } from '../shared/AppHeader';
 const MAX_FIELD_LENGTH = 200;
 
 const TEXT_FIELDS = [
-  { name: 'building', label: 'Building' },
-  { name: 'floor', label: 'Floor' },
-  { name: 'room', label: 'Room' },
+  { name: 'building', label: 'Building', nextName: 'floor' },
+  { name: 'floor', label: 'Floor', nextName: 'room' },
+  { name: 'room', label: 'Room', nextName: null },
 ] as const;
 
 export function PanicDetailsForm({ event }: { event: PanicEvent }): ReactElement {
   const navigation = useAppNavigation();
   const { panic } = useUserServices();
-  const { control, handleSubmit } = useForm<PanicDetails>({
+  const { control, handleSubmit, setFocus } = useForm<PanicDetails>({
     defaultValues: usePanicDetails(event).details,
   });
   const sendDetails = handleSubmit((details) => {
@@ -57,17 +57,21 @@ export function PanicDetailsForm({ event }: { event: PanicEvent }): ReactElement
           )}
         />
       </SurfaceCard>
-      {TEXT_FIELDS.map(({ name, label }) => (
+      {TEXT_FIELDS.map(({ name, label, nextName }) => (
         <Controller
           key={name}
           control={control}
           name={name}
           render={({ field }) => (
             <TextField
+              ref={field.ref}
               label={label}
+              enterKeyHint={nextName ? 'next' : 'send'}
+              submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
               maxLength={MAX_FIELD_LENGTH}
               value={field.value ?? ''}
               onChangeText={field.onChange}
+              onSubmitEditing={() => (nextName ? setFocus(nextName) : sendDetails())}
             />
           )}
         />

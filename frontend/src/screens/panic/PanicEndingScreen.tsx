@@ -15,7 +15,7 @@ export function PanicEndingScreen({ entryId }: { entryId: string }): ReactElemen
       icon="sync"
       tone="warning"
       title="Telling security you’re safe"
-      message="They haven’t received it yet, so they may still come looking for you."
+      message="Until they get it, they may still come looking for you."
       summary={
         <>
           <RetryRow entryId={entryId} />

@@ -41,16 +41,18 @@ export function QueuedPanicScreen({ entryId, startedAt }: QueuedPanicScreenProps
   const refusal = usePanicOperations().find(({ id }) => id === entryId)?.refusal;
   const hasFailed = Boolean(usePanicAttempt(entryId)?.retryAt);
   const deliveryState = hasFailed ? 'unreachable' : 'sending';
+  const { status, ...head } = HEADS[refusal ? 'refused' : deliveryState];
   return (
     <ActivePanicLayout
       stage="queued"
-      head={<EmergencyHead {...HEADS[refusal ? 'refused' : deliveryState]} />}
+      status={status}
+      head={<EmergencyHead {...head} />}
       isCallUrgent
     >
       {refusal && (
         <NoticeBanner
           tone="danger"
-          title="The server refused your alert."
+          title="The security system refused your alert."
           message={refusal.message}
           action={{ label: 'Try again', onPress: () => panic.retryNow() }}
         />

@@ -55,7 +55,11 @@ export function ContentStates<Body>({
     <StateMessage
       kind={isOnline ? 'error' : 'offline'}
       title={isOnline ? `Couldn’t load the ${name}` : 'No connection'}
-      message={`Connect once to save the ${name} on this phone.`}
+      message={
+        isOnline
+          ? 'Something went wrong. Try again in a moment.'
+          : `Connect once to save the ${name} on this phone.`
+      }
       action={{ label: 'Try again', onPress: refreshContent }}
     />
   );

@@ -1,11 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { IconButton, TextField } from '../../components/common';
+import { MessageInput } from '../../components/chat/MessageInput';
 import { useUserServices } from '../../hooks/useServices';
-import { spacing } from '../../theme';
 import type { TipView } from '../../types/tips';
 import { tipAnswerSchema } from '../../validation/tipSchema';
 
@@ -32,30 +30,16 @@ export function TipAnswerForm({ tip }: { tip: TipView }): ReactElement {
   });
 
   return (
-    <View style={styles.row}>
-      <TextField
-        label="Your reply"
-        hideLabel
-        multiline
-        minLines={1}
-        placeholder={tip.anonymous ? 'Reply anonymously' : 'Reply to security'}
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={changeText}
-        style={styles.field}
-      />
-      <IconButton
-        icon="send"
-        label="Send reply"
-        variant="filled"
-        disabled={formState.isSubmitting}
-        onPress={submitAnswer}
-      />
-    </View>
+    <MessageInput
+      label="Your reply"
+      placeholder={tip.anonymous ? 'Reply anonymously' : 'Reply to security'}
+      shortPlaceholder="Reply"
+      value={field.value}
+      error={fieldState.error?.message}
+      sendLabel="Send reply"
+      canSend={!formState.isSubmitting}
+      onChangeText={changeText}
+      onSend={submitAnswer}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  field: { flex: 1 },
-});

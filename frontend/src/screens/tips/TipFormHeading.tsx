@@ -11,7 +11,7 @@ import { spacing } from '../../theme';
 export function TipFormHeading({ hasListLink }: { hasListLink: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const attentionCount = useTipAttentionCount();
-  const label = <SectionLabel>What is it about?</SectionLabel>;
+  const label = <SectionLabel style={styles.label}>What is it about?</SectionLabel>;
   const openList = (): void => navigation.navigate('Tips', undefined, { pop: true });
 
   if (!hasListLink) return label;
@@ -40,6 +40,7 @@ export function TipFormHeading({ hasListLink }: { hasListLink: boolean }): React
 }
 
 const styles = StyleSheet.create({
+  label: { marginTop: 0 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

@@ -7,6 +7,7 @@ import { MapCard } from '../../components/walk/MapCard';
 import { useContent } from '../../hooks/useContent';
 import { useForegroundFix } from '../../hooks/useForegroundFix';
 import { spacing } from '../../theme';
+import type { MapPoint } from '../../types/generated';
 import type { Destination } from '../../types/walk';
 import { formatRelativePosition, omitLabelledBuildings } from '../../utils/mapPoints';
 import { StoredSiteMap } from '../shared/StoredSiteMap';
@@ -15,13 +16,21 @@ interface DestinationMapProps extends Pick<SiteMapProps, 'onPointPress' | 'onMap
   destination: Destination | null;
 }
 
+/** These would hide the gates and car parks in their clusters. The search still finds them. */
+const EQUIPMENT_CATEGORIES: readonly MapPoint['category'][] = ['aed', 'firstAid', 'emergencyPhone'];
+
 /** The map on which the destination is picked, and a card that names the choice. */
 export function DestinationMap({ destination, ...handlers }: DestinationMapProps): ReactElement {
   const fix = useForegroundFix();
   const allPoints = useContent('/map-points').body?.items;
   const sitePlan = useContent('/site-plan').body;
   const points = useMemo(
-    () => omitLabelledBuildings(allPoints ?? [], sitePlan, null),
+    () =>
+      omitLabelledBuildings(
+        allPoints?.filter(({ category }) => !EQUIPMENT_CATEGORIES.includes(category)) ?? [],
+        sitePlan,
+        null,
+      ),
     [allPoints, sitePlan],
   );
   const position = fix && destination && formatRelativePosition(fix, destination);

@@ -44,7 +44,9 @@ export function WalkInviteScreen({ linkSender }: { linkSender: LinkSender }): Re
         </>
       }
     >
-      <AppText variant="title">Who should watch your walk?</AppText>
+      <AppText tone="secondary">
+        Walking alone? Invite a friend to watch until you get there.
+      </AppText>
       <RecipientFields form={form} contactPicker={contactPicker} />
       <FriendLocationNotice />
       <SectionLabel>How it works</SectionLabel>

@@ -10,8 +10,9 @@ import {
   NoticeBanner,
   PulsingHalo,
   ScreenLayout,
+  StatusText,
+  useIsCompactWindow,
 } from '../../components/common';
-import { StatusText } from '../../components/common/StatusText';
 import { CHANNEL_ICONS } from '../../components/forms/channelOptions';
 import { ComposerFailureNotice } from '../../components/forms/ComposerFailureNotice';
 import { useIsOnline } from '../../hooks/useConnectivity';
@@ -25,14 +26,13 @@ interface WalkWaitingScreenProps extends WalkDetails {
   linkSender: LinkSender;
 }
 
-const AVATAR_SIZE = 96;
-
 export function WalkWaitingScreen({
   walk,
   friend,
   linkSender,
 }: WalkWaitingScreenProps): ReactElement {
   const isOnline = useIsOnline();
+  const avatarSize = useIsCompactWindow() ? 56 : 96;
   const message = buildWalkMessage(friend, walk.url);
   return (
     <ScreenLayout
@@ -41,14 +41,12 @@ export function WalkWaitingScreen({
         <>
           <ButtonRow>
             <ActionButton
-              compact
               variant="tinted"
               icon={CHANNEL_ICONS[friend.channel]}
               label="Send again"
               onPress={() => linkSender.composeMessage(message)}
             />
             <ActionButton
-              compact
               variant="tinted"
               icon="share"
               label="Share link"
@@ -69,8 +67,8 @@ export function WalkWaitingScreen({
         />
       )}
       <View style={styles.status}>
-        <PulsingHalo size={AVATAR_SIZE} tone="primary">
-          <InitialsAvatar name={friend.name ?? ''} size={AVATAR_SIZE} />
+        <PulsingHalo size={avatarSize} tone="primary">
+          <InitialsAvatar name={friend.name ?? ''} size={avatarSize} />
         </PulsingHalo>
         <WalkTimeLeft walk={walk} />
         <StatusText

@@ -54,7 +54,7 @@ export function PlanContent(props: MeasuredMapProps): ReactElement {
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
           {scene.labels.map((label) => (
-            <PlanLabel key={label.featureIndex} liveCamera={liveCamera} label={label} />
+            <PlanLabel key={label.featureIndex} liveCamera={liveCamera} {...label} />
           ))}
           {scene.clusters.map((cluster) => (
             <PlanMarker

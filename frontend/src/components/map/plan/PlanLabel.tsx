@@ -6,14 +6,13 @@ import { FeatureLabelText } from '../FeatureLabelText';
 import type { Camera } from '../geometry/camera';
 import type { FeatureLabel } from '../geometry/labels';
 
-interface PlanLabelProps {
+interface PlanLabelProps extends FeatureLabel {
   liveCamera: SharedValue<Camera>;
-  label: FeatureLabel;
 }
 
 export const PlanLabel = memo(function PlanLabel({
   liveCamera,
-  label,
+  ...label
 }: PlanLabelProps): ReactElement {
   const { position, width, height, offsetY } = label;
   return (

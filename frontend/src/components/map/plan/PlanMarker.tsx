@@ -21,6 +21,7 @@ export const PlanMarker = memo(function PlanMarker({
   return (
     <MapAnchor pressable liveCamera={liveCamera} position={cluster.position} width={MARKER_SIZE}>
       <PressableScale
+        testID="map-marker"
         aria-label={formatClusterLabel(cluster)}
         accessibilityState={{ selected: cluster.isSelected }}
         onPress={() => onPress(cluster)}
