@@ -6,4 +6,5 @@ export default defineConfig(testConfig, {
   testDir: './screenshots',
   testIgnore: [],
   timeout: 300_000,
+  use: { actionTimeout: 30_000 },
 });

@@ -29,11 +29,8 @@ test('sign-in and permissions', async ({ phone, page, captureScreen }) => {
   await captureScreen('home-no-location');
 });
 
-test('home, contacts and settings', async ({ phone, page, dispatch, captureScreen }) => {
-  await dispatch.connectSocket();
+test('contacts and settings', async ({ phone, page, captureScreen }) => {
   await phone.launchSignedIn();
-  await captureScreen('home');
-
   await phone.pressButton('Contacts');
   await captureScreen('contacts');
   await page.evaluate(() => device.links.setFailing(true));
@@ -44,9 +41,6 @@ test('home, contacts and settings', async ({ phone, page, dispatch, captureScree
   await captureScreen('contacts-no-dialer');
   await phone.pressButton('Close');
   await phone.pressButton('Back');
-
-  await phone.setAirplaneMode(true);
-  await captureScreen('home-offline');
 
   await phone.openTab('Settings');
   await captureScreen('settings');

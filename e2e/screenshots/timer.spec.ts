@@ -43,6 +43,19 @@ test('a timer that does not start', async ({ phone, page, captureScreen }) => {
   await captureScreen('timer-form-invalid');
 });
 
+test('a timer that gets no answer', async ({ phone, page, stack, captureScreen }) => {
+  await page.clock.install();
+  await phone.launchSignedIn();
+  await page.route(`${stack.apiUrl}/timers`, () => undefined);
+  await startTimer(phone, NOTE);
+  await expect(phone.getText('Starting your timer…')).toBeVisible();
+  await captureScreen('timer-starting');
+
+  await page.clock.fastForward('10:00');
+  await expect(phone.getText('couldn’t be reached')).toBeVisible();
+  await captureScreen('timer-abandoned');
+});
+
 test('a timer that runs out', async ({ phone, page, stack, captureScreen }) => {
   await page.clock.install();
   await phone.launchSignedIn();
