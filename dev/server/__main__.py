@@ -6,14 +6,12 @@ from typing import Annotated
 
 import typer
 import uvicorn
-from fastapi.middleware.cors import CORSMiddleware
 
 from dev.server.clock import AdjustableClock
 from dev.server.mail_sink import serve_mail_sink
 from dev.server.routes import create_development_router
 from safety_alert.commands.server import UVICORN_OPTIONS
 from safety_alert.config import Settings, load_settings
-from safety_alert.integrations.oidc_settings import CommaSeparatedList
 from safety_alert.jobs.worker import run_worker
 from safety_alert.logs import configure_logging
 from safety_alert.main import create_app
@@ -24,7 +22,6 @@ cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
 class DevelopmentSettings(Settings):
     dev_clock_file: Path
-    dev_web_origins: CommaSeparatedList
 
 
 @cli.command("serve")
@@ -36,14 +33,7 @@ def run_server(port: Annotated[int, typer.Option()]) -> None:
     clock = AdjustableClock(settings.dev_clock_file)
     clock.reset_time()
 
-    app = create_app(Runtime(settings, clock), extra_origins=settings.dev_web_origins)
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origins=settings.dev_web_origins,
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["*"],
-    )
+    app = create_app(Runtime(settings, clock))
     assert settings.smtp_url is not None, "SMTP_URL must be the address for the mail sink"
     with serve_mail_sink(settings.smtp_url) as mail_sink:
         app.include_router(create_development_router(clock, mail_sink))

@@ -82,7 +82,7 @@ export class Backend {
       OIDC_DISPATCHER_GROUPS: DISPATCHER_GROUP,
       OIDC_ADMINISTRATOR_GROUPS: ADMINISTRATOR_GROUP,
       DEV_CLOCK_FILE: path.join(dataDirectory, 'clock-offset'),
-      DEV_WEB_ORIGINS: webOrigins.join(','),
+      CORS_ORIGINS: webOrigins.join(','),
       // Many container images disable the bytecode cache, which makes every start seconds slower.
       PYTHONDONTWRITEBYTECODE: '',
       // An empty value unsets a deployment's setting that the shell may have exported.

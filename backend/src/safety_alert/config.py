@@ -14,7 +14,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from safety_alert.errors import ConfigurationError
 from safety_alert.integrations.delivery_settings import DeliverySettings
-from safety_alert.integrations.oidc_settings import OidcSettings
+from safety_alert.integrations.oidc_settings import CommaSeparatedList, OidcSettings
 from safety_alert.validation import SecureUrl, describe_validation_errors
 
 MIN_SECRET_BYTE_COUNT = 32
@@ -36,6 +36,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings, OidcSettings, DeliverySettings):
     public_base_url: Annotated[SecureUrl, AfterValidator(lambda url: url.rstrip("/"))]
+    cors_origins: CommaSeparatedList = Field(default_factory=list)
     jwt_secret: SecretStr
     access_token_lifetime_seconds: int = Field(default=900, ge=1, le=3600)
     upload_directory: Path

@@ -1,13 +1,14 @@
 """Assembles the server: HTTP routes, sockets, the event listener and the scheduler."""
 
 import asyncio
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from functools import partial
 from urllib.parse import urljoin
 
 import socketio
 from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
 
 from safety_alert.clock import SystemClock
 from safety_alert.config import Settings, load_settings
@@ -27,13 +28,10 @@ from safety_alert.runtime import Runtime
 from safety_alert.services.outbox import DeliveryTopic
 
 
-def create_app(
-    runtime: Runtime, *, extra_origins: Sequence[str] = (), schedule_jobs: bool = True
-) -> FastAPI:
-    """Return the ASGI application. `extra_origins` may open sockets besides PUBLIC_BASE_URL."""
+def create_app(runtime: Runtime, *, schedule_jobs: bool = True) -> FastAPI:
     # Android sends the server's own origin, which differs from the Host behind a TLS proxy.
     public_origin = urljoin(runtime.settings.public_base_url, "/").rstrip("/")
-    hub = SocketHub(runtime, [public_origin, *extra_origins])
+    hub = SocketHub(runtime, [public_origin, *runtime.settings.cors_origins])
     presence = PresenceReporter(hub)
     publisher = DeliveryPublisher(runtime)
     delivery_router = SocketRouter(relays={DeliveryTopic.CHANGED: publisher.relay_change})
@@ -63,6 +61,14 @@ def create_app(
     app.state.runtime = runtime
     app.state.hub = hub
     app.state.listener = listener
+    if runtime.settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=runtime.settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["*"],
+        )
     for audience, server in hub.servers.items():
         app.add_middleware(partial(socketio.ASGIApp, server, socketio_path=audience.value))
     return app

@@ -20,13 +20,18 @@ async def test_user_has_one_open_thread(employee, dispatcher, connect_socket):
     assert {message["threadId"] for message in messages} == {thread_id}
 
 
-async def test_employee_is_told_when_dispatch_opens_and_closes(
-    employee, dispatcher, employee_socket
-):
-    thread_id = await open_thread(dispatcher, employee)
+async def test_employee_is_told_when_dispatch_opens(employee, dispatcher, employee_socket):
+    await open_thread(dispatcher, employee)
+
     assert (await employee_socket.receive_event("chat:thread"))["state"] == "open"
 
+
+async def test_employee_is_told_when_dispatch_closes(employee, dispatcher, employee_socket):
+    thread_id = await open_thread(dispatcher, employee)
+    await employee_socket.receive_event("chat:thread")
+
     await close_thread(dispatcher, thread_id)
+
     assert (await employee_socket.receive_event("chat:thread"))["state"] == "closed"
 
 

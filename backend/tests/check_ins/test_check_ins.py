@@ -94,3 +94,16 @@ async def test_alert_without_a_roll_call_accepts_only_a_help_request(dispatcher,
 
     assert (await employee.put(path, json={"status": "safe"})).status_code == 409
     assert (await employee.put(path, json={"status": "needHelp"})).status_code == 200
+
+
+async def test_queued_answer_does_not_replace_a_help_request_confirmed_since(
+    employee, put_check_in, put_person_check_in, clock
+):
+    await put_check_in(employee, "needHelp", answeredAt=EARLIER_TIME)
+    queued_at = clock.get_time().isoformat()
+    clock.advance_time(minutes=5)
+    await put_person_check_in(employee.id, "needHelp")
+
+    response = await put_check_in(employee, "safe", answeredAt=queued_at)
+
+    assert response.json()["status"] == "needHelp"

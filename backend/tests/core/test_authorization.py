@@ -8,6 +8,7 @@ from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from safety_alert.openapi import build_openapi_document
 
+CONSOLE_ORIGIN = "https://console.example.com"
 PUBLIC_PATH_PATTERN = re.compile(r"/site$|/(health|auth|w|s|static)/")
 
 OPERATIONS = [
@@ -72,3 +73,17 @@ async def test_socket_accepts_the_public_origin(connect_socket, employee):
 async def test_socket_refuses_another_origin(connect_socket, employee):
     with pytest.raises(SocketConnectionError):
         await connect_socket(employee, headers={"Origin": "https://other.example.com"})
+
+
+@pytest.mark.parametrize("environment_overrides", [{"CORS_ORIGINS": CONSOLE_ORIGIN}])
+async def test_socket_accepts_a_configured_console_origin(connect_socket, dispatcher):
+    headers = {"Origin": CONSOLE_ORIGIN}
+
+    assert (await connect_socket(dispatcher, "/console/socket.io", headers=headers)).connected
+
+
+@pytest.mark.parametrize("environment_overrides", [{"CORS_ORIGINS": CONSOLE_ORIGIN}])
+async def test_configured_console_origin_may_read_responses(dispatcher):
+    response = await dispatcher.get("/console/panics", headers={"Origin": CONSOLE_ORIGIN})
+
+    assert response.headers["Access-Control-Allow-Origin"] == CONSOLE_ORIGIN

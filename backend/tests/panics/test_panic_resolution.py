@@ -88,3 +88,27 @@ async def test_details_of_a_resolved_panic_are_refused(phone, employee):
     response = await employee.put(f"/panics/{panic['id']}/details", json={"floor": "2"})
 
     assert response.status_code == 409
+
+
+async def test_resolve_delayed_in_transit_leaves_a_newer_press_open(phone, clock):
+    panic = await phone.raise_panic()
+    tap_time = phone.get_time()
+    clock.advance_time(seconds=4)
+    await phone.raise_panic()
+    clock.advance_time(seconds=4)
+
+    result = await phone.resolve_panic(
+        panic, endedAt=tap_time, sentAt=tap_time, knownTriggerIds=[panic["id"]]
+    )
+
+    assert result["state"] == "sent"
+
+
+async def test_resolve_that_knows_every_trigger_ends_the_panic(phone):
+    await phone.raise_panic()
+    panic = await phone.raise_panic()
+    trigger_ids = [trigger["id"] for trigger in panic["triggers"]]
+
+    result = await phone.resolve_panic(panic, knownTriggerIds=trigger_ids)
+
+    assert result["state"] == "resolved"

@@ -137,3 +137,12 @@ async def test_console_lists_running_timers(phone, other_phone, dispatcher):
     response = await dispatcher.get("/console/safety-timers?open=true")
 
     assert [timer["user"]["displayName"] for timer in response.json()["items"]] == ["Sam Carter"]
+
+
+async def test_extension_with_the_id_of_the_timer_is_refused(phone, employee):
+    timer_id = (await phone.start_timer())["id"]
+    extension = build_extension() | {"id": timer_id}
+
+    response = await employee.post(f"/safety-timers/{timer_id}/extend", json=extension)
+
+    assert response.status_code == 422

@@ -134,3 +134,13 @@ async def test_no_database_notification_identifies_the_author(
         notifications = list(listener.notifies(timeout=10, stop_after=3))
     assert len(notifications) >= 3
     assert find_identifiers(identifiers, notifications) == []
+
+
+async def test_session_does_not_record_when_the_app_was_opened(
+    employee, other_employee, visitor, clock, database
+):
+    clock.advance_time(hours=1)
+
+    await visitor.post("/auth/refresh", json={"refreshToken": employee.refresh_token})
+
+    assert database.execute("SELECT DISTINCT expires_at FROM user_sessions").rowcount == 1

@@ -93,3 +93,12 @@ async def test_staff_access_is_audited(employee, dispatcher, database):
     rows = database.execute("SELECT action FROM audit_events WHERE actor_id = %s", [dispatcher.id])
     expected_actions = ["tip.listed", "tip.photo_viewed", "tip.state_changed", "tip.viewed"]
     assert sorted(row["action"] for row in rows) == expected_actions
+
+
+async def test_delivery_to_a_console_is_audited(employee, console_socket, database):
+    await create_tip(employee)
+    await console_socket.receive_event("tip:new")
+
+    rows = database.execute("SELECT actor_name FROM audit_events WHERE action = 'tip.received'")
+
+    assert rows.fetchall() == [{"actor_name": "Dana Okafor"}]

@@ -24,7 +24,9 @@ class Phones:
             self.pending_ids.add(record.id)
             employee = self._employees_by_phone_name[record.phone_name]
             sender = {"userId": employee.id, "refreshToken": employee.refresh_token}
-            self._process.stdin.write(f"{json.dumps(record.serialize() | sender)}\n".encode())
+            self._process.stdin.write(
+                f"{json.dumps(record.serialize_fields() | sender)}\n".encode()
+            )
         await self._process.stdin.drain()
 
     def have_attempted(self, record_ids):

@@ -31,7 +31,7 @@ class Record:
     # Each photo in the workload has a different size, which identifies it after re-encoding.
     photo_sizes: list[tuple[int, int]]
 
-    def serialize(self):
+    def serialize_fields(self):
         return {
             "id": self.id,
             "kind": self.kind,

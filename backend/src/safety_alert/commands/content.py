@@ -67,7 +67,7 @@ def _format_report(kind: ContentKind, report: ImportReport) -> list[str]:
     """Updates and withdrawals overwrite data, so they are always listed in full."""
     counts = report.count_changes() | {"unchanged": len(report.unchanged)}
     lines = [
-        *_format_abridged_list("added", report.added),
+        *_format_truncated_list("added", report.added),
         *(
             f"updated: {label} ({'; '.join(map(_format_change, changes))})"
             for label, changes in report.updated
@@ -83,7 +83,7 @@ def _format_report(kind: ContentKind, report: ImportReport) -> list[str]:
     return lines
 
 
-def _format_abridged_list(outcome: str, labels: Sequence[str]) -> list[str]:
+def _format_truncated_list(outcome: str, labels: Sequence[str]) -> list[str]:
     lines = [f"{outcome}: {label}" for label in labels[:MAX_LISTED_RECORD_COUNT]]
     if len(labels) > len(lines):
         lines.append(f"{outcome}: {len(labels) - len(lines)} more")

@@ -73,13 +73,13 @@ def build_notifications(
 
 def _build_ios_fields(settings: DeliverySettings, message: PushMessage, sound: str) -> Notification:
     data = message.content.data
-    is_routine = data.kind == "tip" or data.severity == "info"
+    is_low_priority = data.kind == "tip" or data.severity == "info"
     fields: Notification = {
         "topic": settings.push_ios_topic,
         "push_type": "alert",
         "collapse_id": str(message.id),
         "expiration": int(time.time()) + message.ttl_seconds,
-        "interruption_level": "active" if is_routine else "time-sensitive",
+        "interruption_level": "active" if is_low_priority else "time-sensitive",
         "data": {"body": data.model_dump(mode="json", exclude_none=True)},
     }
     if sound == "alarm" and settings.push_ios_critical_alerts:

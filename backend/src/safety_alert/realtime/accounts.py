@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 
+from safety_alert.batches import split_into_batches
 from safety_alert.realtime.connections import REQUIRED_ROLES
 from safety_alert.realtime.hub import Audience, SocketHub
 from safety_alert.realtime.router import SocketRouter
@@ -17,8 +18,8 @@ async def reauthorize_all_sockets(hub: SocketHub) -> None:
     hub.authenticator.invalidate_pending_results(None)
     for audience in (Audience.CONSOLE, Audience.EMPLOYEE):
         sockets = list(hub.principals[audience].items())
-        for index in range(0, len(sockets), BATCH_SIZE):
-            await _reauthorize_sockets(hub, audience, dict(sockets[index : index + BATCH_SIZE]))
+        for batch in split_into_batches(sockets, BATCH_SIZE):
+            await _reauthorize_sockets(hub, audience, dict(batch))
 
 
 router = SocketRouter(recovery_handlers=[reauthorize_all_sockets])

@@ -38,7 +38,7 @@ router.add_command(
 
 @router.relay_topics(messages.MessageTopic.SENT)
 async def relay_message(hub: SocketHub, event: RecordEvent) -> None:
-    if event.user_id is None or not _has_recipients(hub, event):
+    if event.user_id is None or not hub.has_recipients(event.user_id):
         return
     async with hub.runtime.begin_read() as transaction:
         message = await messages.get_message(transaction, event.record_id)
@@ -48,7 +48,7 @@ async def relay_message(hub: SocketHub, event: RecordEvent) -> None:
 
 @router.relay_topics(indicators.IndicatorTopic.READ)
 async def relay_read_receipt(hub: SocketHub, event: RecordEvent) -> None:
-    if event.user_id is None or not _has_recipients(hub, event):
+    if event.user_id is None or not hub.has_recipients(event.user_id):
         return
     async with hub.runtime.begin_read() as transaction:
         receipt = await indicators.get_read_receipt(transaction, event.record_id)
@@ -58,7 +58,7 @@ async def relay_read_receipt(hub: SocketHub, event: RecordEvent) -> None:
 
 @router.relay_topics(threads.ThreadTopic.CHANGED)
 async def relay_thread(hub: SocketHub, event: RecordEvent) -> None:
-    if not _has_recipients(hub, event):
+    if not hub.has_recipients(event.user_id):
         return
     async with hub.runtime.begin_read() as transaction:
         row = await threads.get_thread(transaction, event.record_id)
@@ -78,7 +78,3 @@ async def relay_dispatcher_typing(hub: SocketHub, event: RecordEvent) -> None:
     if event.user_id is not None:
         typing = schemas.ChatTyping(thread_id=event.record_id, sender_role=SenderRole.DISPATCHER)
         await hub.emit_to_user(event.user_id, EMPLOYEE_TYPING, typing)
-
-
-def _has_recipients(hub: SocketHub, event: RecordEvent) -> bool:
-    return hub.has_connections(CONSOLE) or hub.has_user(event.user_id)

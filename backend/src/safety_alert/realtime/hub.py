@@ -64,6 +64,10 @@ class SocketHub:
         participants = self.servers[Audience.EMPLOYEE].manager.get_participants("/", str(user_id))
         return any(participants)
 
+    def has_recipients(self, user_id: UUID | None) -> bool:
+        """Return whether a console or that employee has a socket in this process."""
+        return self.has_connections(Audience.CONSOLE) or self.has_user(user_id)
+
     async def broadcast_event(self, event: SocketEvent[PayloadT], payload: PayloadT) -> None:
         """Emit to every socket of the event's audience."""
         manager: IndexedClientManager = self.servers[event.audience].manager

@@ -19,7 +19,7 @@ EMPLOYEE_UPDATE = router.declare_event(Audience.EMPLOYEE, "panic:update", PanicE
 
 @router.relay_topics(*PanicTopic)
 async def relay_panic(hub: SocketHub, event: RecordEvent) -> None:
-    if not hub.has_connections(Audience.CONSOLE) and not hub.has_user(event.user_id):
+    if not hub.has_recipients(event.user_id):
         return
     async with hub.runtime.begin_read() as transaction:
         panic = await find_panic(transaction.session, event.record_id)

@@ -13,7 +13,7 @@ CONSOLE_UPDATE = router.declare_event(Audience.CONSOLE, "timer:update", ConsoleS
 
 @router.relay_topics(TimerTopic.UPDATED)
 async def relay_timer(hub: SocketHub, event: RecordEvent) -> None:
-    if not hub.has_connections(Audience.CONSOLE) and not hub.has_user(event.user_id):
+    if not hub.has_recipients(event.user_id):
         return
     async with hub.runtime.begin_read() as transaction:
         timer = await find_timer(transaction.session, event.record_id)

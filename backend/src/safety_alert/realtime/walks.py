@@ -14,7 +14,7 @@ CONSOLE_UPDATE = router.declare_event(Audience.CONSOLE, "walk:update", ConsoleFr
 
 @router.relay_topics(WalkTopic.UPDATED)
 async def relay_walk(hub: SocketHub, event: RecordEvent) -> None:
-    if not hub.has_connections(Audience.CONSOLE) and not hub.has_user(event.user_id):
+    if not hub.has_recipients(event.user_id):
         return
     async with hub.runtime.begin_read() as transaction:
         walk = await find_walk(transaction.session, event.record_id)

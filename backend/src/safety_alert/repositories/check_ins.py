@@ -4,7 +4,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID, uuid4
 
-from sqlalchemy import Executable, bindparam, select
+from sqlalchemy import Executable, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -54,6 +54,17 @@ def _build_upsert(*, needs_help: bool, has_device_time: bool) -> Executable:
         statement.on_conflict_do_update(
             index_elements=["notification_id", "person_id"], set_=columns, where=is_change
         ).returning(CheckInRow)
+    )
+
+
+async def renew_help_request(
+    session: AsyncSession, check_in_id: UUID, answered_at: datetime
+) -> None:
+    await session.execute(
+        update(CheckInRow)
+        .filter_by(id=check_in_id, status=CheckInStatus.NEED_HELP)
+        .where(CheckInRow.answered_at < answered_at)
+        .values(answered_at=answered_at)
     )
 
 

@@ -39,20 +39,32 @@ async def begin_transaction(request: Request) -> AsyncIterator[Transaction]:
 RequestTransaction = Annotated[Transaction, Depends(begin_transaction, scope="function")]
 
 
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+
+
+async def authorize_caller(
+    transaction: Transaction,
+    credentials: HTTPAuthorizationCredentials | None,
+    *roles: Role,
+    rate_limit: RateLimit | None,
+) -> Principal:
+    """Return the caller if it has any of `roles`."""
+    if credentials is None:
+        raise UnauthenticatedError("Authorization header with a bearer token is required")
+    principal = await authenticate_token(transaction, credentials.credentials)
+    principal.require_any_role(*roles)
+    if rate_limit is not None:
+        transaction.rate_limiter.record_use(rate_limit, principal.id)
+    return principal
+
+
 def require_roles(*roles: Role, rate_limit: RateLimit | None) -> Any:
-    """Return a dependency that yields the caller if it has any of `roles`."""
+    """Return `authorize_caller` as a dependency."""
 
     async def authorize_request(
-        transaction: RequestTransaction,
-        credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+        transaction: RequestTransaction, credentials: BearerCredentials
     ) -> Principal:
-        if credentials is None:
-            raise UnauthenticatedError("Authorization header with a bearer token is required")
-        principal = await authenticate_token(transaction, credentials.credentials)
-        principal.require_any_role(*roles)
-        if rate_limit is not None:
-            transaction.rate_limiter.record_use(rate_limit, principal.id)
-        return principal
+        return await authorize_caller(transaction, credentials, *roles, rate_limit=rate_limit)
 
     return Depends(authorize_request)
 

@@ -4,18 +4,17 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Form, Header, Query, UploadFile
 from fastapi.responses import FileResponse
-from fastapi.security import HTTPAuthorizationCredentials
 from pydantic import Field
 
 from safety_alert.integrations.photo_encoding import MAX_PHOTO_BYTE_COUNT
 from safety_alert.models.accounts import Role
 from safety_alert.rate_limits import RateLimit
 from safety_alert.routers.dependencies import (
+    BearerCredentials,
     CurrentRuntime,
     Employee,
     RequestTransaction,
-    bearer_scheme,
-    require_roles,
+    authorize_caller,
 )
 from safety_alert.schemas.base import PageQuery
 from safety_alert.schemas.tips import LookupToken, Tip, TipAnswer, TipLookup, TipPage, TipSubmission
@@ -41,13 +40,13 @@ class TipForm(TipSubmission):
 
 async def authorize_submission(
     runtime: CurrentRuntime,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    credentials: BearerCredentials,
 ) -> Principal:
     """Like `Employee`, but releases the database connection before the photos are encoded."""
-    authorize_request = require_roles(Role.EMPLOYEE, rate_limit=SUBMISSION_RATE_LIMIT).dependency
-    async with runtime.begin_transaction() as transaction:
-        employee: Principal = await authorize_request(transaction, credentials)
-    return employee
+    async with runtime.begin_read() as transaction:
+        return await authorize_caller(
+            transaction, credentials, Role.EMPLOYEE, rate_limit=SUBMISSION_RATE_LIMIT
+        )
 
 
 @router.post(

@@ -8,7 +8,7 @@ from safety_alert.schemas.base import ApiModel
 
 
 class PushData(ApiModel):
-    kind: Literal["alert", "chat", "panic", "walk", "tip", "timer"]
+    kind: Literal["alert", "chat", "panic", "walk", "tip"]
     id: UUID
     severity: str | None = None
     sent_at: datetime | None = None

@@ -31,6 +31,8 @@ class PanicResolveRequest(ApiModel):
     """When the user tapped "I'm safe", by the phone's clock."""
     sent_at: DeviceTime = None
     """The phone's clock at transmission. It converts the other times to server time."""
+    known_trigger_ids: Annotated[list[UUID] | None, NONE_IF_INVALID] = None
+    """The triggers that the user had seen at `endedAt`."""
 
 
 class PanicCreateRequest(PanicResolveRequest):

@@ -83,7 +83,11 @@ async def _record_answer(
         )
     row = await repository.upsert_check_in(transaction.session, notification_id, person_id, answer)
     if row is None:
-        return await repository.get_person_check_in(transaction.session, notification_id, person_id)
+        row = await repository.get_person_check_in(transaction.session, notification_id, person_id)
+        # A confirmed request for help must outrank a `safe` that was queued before it.
+        if needs_help and (answer.recorded_by or answer.device_answered_at):
+            await repository.renew_help_request(transaction.session, row.id, answer.answered_at)
+        return row
 
     topic = CheckInTopic.HELP_REQUESTED if needs_help else CheckInTopic.RECORDED
     await publish_event(transaction, topic, row.id)

@@ -58,7 +58,7 @@ def _format_mail_body(panic: ConsolePanicEvent, time_zone: ZoneInfo) -> str:
         summary = "raised a panic, then said they were safe before it could be delivered."
     else:
         summary = "needs help. Acknowledge this panic in the dispatch console."
-    facts = {
+    values_by_label = {
         "Phone": panic.user.phone,
         "Do not call": "they can’t talk" if panic.details.cannot_talk else None,
         "Position": _format_position(panic, time_zone),
@@ -72,7 +72,7 @@ def _format_mail_body(panic: ConsolePanicEvent, time_zone: ZoneInfo) -> str:
         note = f" ({trigger.note})" if trigger.note else ""
         time = trigger.at.astimezone(time_zone).strftime(TIME_FORMAT)
         lines.append(f"{time}: {TRIGGER_LABELS[trigger.source]}{note}")
-    lines += ["", *(f"{label}: {value}" for label, value in facts.items() if value)]
+    lines += ["", *(f"{label}: {value}" for label, value in values_by_label.items() if value)]
     return "\n".join(lines)
 
 

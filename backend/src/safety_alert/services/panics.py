@@ -13,7 +13,7 @@ from safety_alert.schemas.panics import (
     PanicResolveRequest,
 )
 from safety_alert.schemas.pings import PingRequest
-from safety_alert.services.device_clock import DeviceClock
+from safety_alert.services.device_clock import MAX_NETWORK_DELAY, DeviceClock
 from safety_alert.services.events import publish_event
 from safety_alert.services.fixes import build_fix_batch
 from safety_alert.services.ownership import require_owner, require_same_creator
@@ -124,10 +124,13 @@ async def _resolve_unless_triggered_later(
     named_trigger_id: UUID,
     request: PanicResolveRequest,
 ) -> None:
-    """The trigger that the request names precedes the request, whatever the clocks say."""
+    """A trigger that the request names precedes the request, whatever the clocks say."""
     ended_at = DeviceClock(request.sent_at, transaction.now).convert_time(request.ended_at)
+    known_ids = {named_trigger_id, *(request.known_trigger_ids or [])}
+    # `ended_at` is late by the request's time in transit, during which a trigger can arrive.
+    cutoff = ended_at if request.known_trigger_ids is None else ended_at - MAX_NETWORK_DELAY
     has_later_trigger = any(
-        trigger.at > ended_at for trigger in panic.triggers if trigger.id != named_trigger_id
+        trigger.at > cutoff for trigger in panic.triggers if trigger.id not in known_ids
     )
     if panic.resolved_at is None and not has_later_trigger:
         await mark_resolved(transaction, employee, panic, PanicResolver.USER, ended_at)

@@ -60,7 +60,9 @@ async def delete_expired_sessions(transaction: Transaction) -> None:
 
 def _issue_tokens(transaction: Transaction, row: UserSessionRow, refresh_token: str) -> TokenPair:
     row.refresh_token_hash = hash_token(refresh_token)
-    row.expires_at = transaction.now + SESSION_LIFETIME
+    # An exact time would show who opened the app just before an anonymous tip arrived.
+    start_of_day = transaction.now.replace(hour=0, minute=0, second=0, microsecond=0)
+    row.expires_at = start_of_day + SESSION_LIFETIME
     access_token = issue_access_token(transaction.settings, row.user_id, row.id)
     return TokenPair(access_token=access_token, refresh_token=refresh_token)
 

@@ -59,6 +59,8 @@ async def extend_timer(
 ) -> SafetyTimer:
     await lock_user(transaction.session, user_id)
     timer = await _get_own_timer(transaction, user_id, timer_id)
+    if request.id == timer.id:
+        raise InvalidInputError("id: must be new for each extension, not the id of the timer")
     if request.id not in timer.extension_ids:
         _require_running(timer, transaction.now)
         expires_at = timer.expires_at + timedelta(minutes=request.duration_minutes)
