@@ -1,5 +1,5 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Leaves the unused components of react-native-paper out of a release bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  // Imports only the components of react-native-paper that the app uses.
+  plugins: ['react-native-paper/babel'],
 };

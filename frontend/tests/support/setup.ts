@@ -35,3 +35,6 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
       key !== 'interaction-manager-deprecated' && warnOnce(key, message),
   };
 });
+
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 6;

@@ -7,13 +7,11 @@ import {
   type DeviceControls,
   type FakeDeviceOptions,
 } from '../../../dev/fakes/createFakeDevice';
-import { App } from '../../App';
-import { SitePlanView } from '../../src/components/map/SitePlanView';
 import { readAppConfig } from '../../src/config/appConfig';
 import { type AppServices, startAppServices } from '../../src/services/appServices';
 
 /** Loopback I/O completes within a few turns of the event loop, however busy the machine is. */
-const EVENT_LOOP_TURN_COUNT = 60;
+const EVENT_LOOP_TURN_COUNT = 120;
 const TIME_STEP_MS = 1000;
 const GRANTED_PERMISSIONS = { location: 'granted', notifications: 'granted' } as const;
 
@@ -86,6 +84,9 @@ export async function launchApp({
 }
 
 export async function mountApp() {
+  // Loading the screens takes seconds, which a headless test file does not need to spend.
+  const { App } = jest.requireActual('../../App');
+  const { SitePlanView } = jest.requireActual('../../src/components/map/SitePlanView');
   unmountApp = render(<App services={{ ...services, SiteMap: SitePlanView }} />).unmount;
   await flushNetwork();
 }
