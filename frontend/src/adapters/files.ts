@@ -6,7 +6,7 @@ export interface FileAdapter {
   /** Resolves to null when the file is absent. */
   readText(path: string): Promise<string | null>;
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
-  /** Copies a file from outside the document directory, such as a picked photo. */
+  /** Moves a temporary file, such as a picked photo, into the document directory. */
   importFile(sourceUri: string, path: string): Promise<void>;
   /** Resolves to the entry names, or to an empty list when the directory is absent. */
   listDirectory(path: string): Promise<string[]>;

@@ -1,10 +1,11 @@
 import { useIsDispatchOnline, useIsOnline } from './useConnectivity';
 import { useSite } from './useContent';
 import { useDevicePermissions } from './useDevicePermissions';
-import { useNow } from './useNow';
+import { useElapsedSeconds, useHasDeliveredPosition } from './usePanic';
 import type { PanicEvent } from '../types/generated';
 
 const DEFAULT_ESCALATION_SECONDS = 30;
+const FIRST_FIX_TIMEOUT_SECONDS = 15;
 
 export type CallReason = 'offline' | 'noDispatcher' | 'unanswered' | 'noLocation';
 
@@ -14,11 +15,13 @@ export function useCallPrompt(event: PanicEvent): CallReason | null {
   const isDispatchOnline = useIsDispatchOnline();
   const { locationAvailability } = useDevicePermissions();
   const escalationSeconds = useSite()?.escalationSeconds ?? DEFAULT_ESCALATION_SECONDS;
-  const waitingSeconds = (useNow(1000) - Date.parse(event.lastTriggeredAt)) / 1000;
+  const waitingSeconds = useElapsedSeconds(event.lastTriggeredAt);
+  const hasPosition = useHasDeliveredPosition(event);
 
   if (!isOnline) return 'offline';
   if (locationAvailability === 'denied' || locationAvailability === 'servicesOff')
     return 'noLocation';
+  if (!hasPosition && waitingSeconds >= FIRST_FIX_TIMEOUT_SECONDS) return 'noLocation';
   if (event.state === 'acknowledged') return null;
   if (event.escalatedAt !== null || waitingSeconds >= escalationSeconds) return 'unanswered';
   return isDispatchOnline === false ? 'noDispatcher' : null;

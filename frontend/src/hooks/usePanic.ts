@@ -1,10 +1,12 @@
 import { useStore } from 'zustand';
 
+import { useNow } from './useNow';
 import { useUserServices } from './useServices';
 import { derivePanicStage, isActiveStage, type PanicStage } from '../services/panic/panicStage';
 import type { PanicOperation } from '../store/panicStore';
 import type { DeliveryAttempt, QueueEntry } from '../store/queueStore';
 import type { PanicDetails, PanicEvent } from '../types/generated';
+import { toDeviceTime } from '../utils/clockOffset';
 
 export type { PanicStage };
 
@@ -38,4 +40,19 @@ export function usePanicDetails(event: PanicEvent): { details: PanicDetails; isS
       return { details: payload.details, isSent: false };
   }
   return { details: event.details, isSent: true };
+}
+
+/** Returns the seconds since `serverTimestamp` by the server's clock, and re-renders each second. */
+export function useElapsedSeconds(serverTimestamp: string): number {
+  const clockOffsetMs = useStore(useUserServices().panic.store, (state) => state.clockOffsetMs);
+  return (useNow(1000) - toDeviceTime(serverTimestamp, clockOffsetMs)) / 1000;
+}
+
+/** Whether the server has confirmed any position of `event`. */
+export function useHasDeliveredPosition(event: PanicEvent): boolean {
+  const hasReceipt = useStore(
+    useUserServices().tracker.store,
+    ({ receipts }) => event.id in receipts,
+  );
+  return hasReceipt || event.lastLat !== null;
 }

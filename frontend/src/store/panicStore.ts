@@ -13,12 +13,15 @@ export interface StoredPanicState {
   /** The latest event that the server has confirmed, open or ended. */
   event: PanicEvent | null;
   isSummaryDismissed: boolean;
+  /** The server's clock minus the phone's. */
+  clockOffsetMs: number;
 }
 
 export const INITIAL_PANIC_STATE: StoredPanicState = {
   countdown: null,
   event: null,
   isSummaryDismissed: false,
+  clockOffsetMs: 0,
 };
 
 export interface RaiseOperation {
@@ -33,8 +36,7 @@ export interface RaiseOperation {
 interface ResolveOperation {
   kind: 'resolve';
   panicId: string;
-  /** The latest trigger that the user had seen. */
-  triggerId: string | undefined;
+  knownTriggerIds: string[];
   endedAt: string;
 }
 

@@ -52,6 +52,14 @@ test('removes a directory tree', async () => {
   expect(contentByUri.size).toBe(0);
 });
 
+test('leaves no temporary copy of an imported photo', async () => {
+  contentByUri.set('file:///cache/picked.jpg', 'jpeg');
+
+  await fileAdapter.importFile('file:///cache/picked.jpg', 'tips/0.jpg');
+
+  expect(contentByUri.has('file:///cache/picked.jpg')).toBe(false);
+});
+
 test('uploads an imported photo from the document directory', async () => {
   contentByUri.set('file:///cache/picked.jpg', 'jpeg');
 

@@ -8,7 +8,12 @@ const mockImage = {
 };
 const mockContext = { resize: jest.fn(), renderAsync: async () => mockImage, release: jest.fn() };
 
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 1234 })) }));
+const mockDeleteFile = jest.fn();
+
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri) => ({ size: 1234, delete: () => mockDeleteFile(uri) })),
+  Paths: { cache: { uri: 'file:///cache/' } },
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: () => mockContext },
   SaveFormat: { JPEG: 'jpeg' },
@@ -39,6 +44,16 @@ test.each([
   await photoPickerAdapter.pickPhotos('library', 1);
 
   expect(mockContext.resize).toHaveBeenCalledWith(expected);
+});
+
+test('deletes the picker’s copies, and no file outside the cache', async () => {
+  launchLibrary.mockResolvedValue({
+    assets: [{ ...ASSET, uri: 'file:///cache/copy.heic' }, ASSET],
+  });
+
+  await photoPickerAdapter.pickPhotos('library', 2);
+
+  expect(mockDeleteFile.mock.calls).toEqual([['file:///cache/copy.heic']]);
 });
 
 test('applies the limit when the picker ignores it', async () => {

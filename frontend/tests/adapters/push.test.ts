@@ -51,6 +51,17 @@ test('a foreground push plays no system sound', async () => {
   expect(behaviour).toMatchObject({ shouldPlaySound: false, shouldShowBanner: true });
 });
 
+test.each([true, false])('a foreground timer reminder follows silent: %s', async (silent) => {
+  createPushChannel();
+  const handler = notifications.setNotificationHandler.mock.lastCall![0];
+
+  const behaviour = await handler?.handleNotification(
+    createNotification({ kind: 'timer', id: 'timer-1', silent }),
+  );
+
+  expect(behaviour).toMatchObject({ shouldPlaySound: !silent });
+});
+
 test('reports a received message', () => {
   expect(receiveMessage(ALERT_DATA)).toEqual({
     title: 'Fire',

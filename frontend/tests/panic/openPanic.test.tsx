@@ -139,3 +139,13 @@ test('a panic that a friend raised opens by itself', async () => {
 
   expect(screen.getByText(/Sent by your friend/)).toBeOnTheScreen();
 });
+
+test('without a fix after 15 s, the screen says that security has no position', async () => {
+  await launchSignedIn();
+  device.location.setSignal(false);
+  await raisePanic();
+
+  await advanceSeconds(15);
+
+  expect(screen.getByText(/Security can’t see where you are/)).toBeOnTheScreen();
+});

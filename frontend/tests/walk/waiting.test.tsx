@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { emitWalkState, launchInvitedWalk, mountScreen, skipMinutes } from './walkFlows';
-import { api, device, pressButton } from '../support/testApp';
+import { api, device, pressButton, runAction } from '../support/testApp';
 
 beforeEach(async () => {
   await launchInvitedWalk();
@@ -23,6 +23,16 @@ test('Send again and Share link pass on the same link', async () => {
     { kind: 'sms', body },
     { kind: 'share', body },
   ]);
+});
+
+test('tapping the push for an acceptance opens the destination screen', async () => {
+  await pressButton('Back');
+  await emitWalkState('accepted');
+  const data = { kind: 'walk', id: api.walks.walks[0].id } as const;
+
+  await runAction(() => device.push.tapNotification({ title: 'Accepted', body: '', data }));
+
+  expect(screen.getByRole('button', { name: /Start walk/ })).toBeOnTheScreen();
 });
 
 test('Cancel walk ends the invitation', async () => {

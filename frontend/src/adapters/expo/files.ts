@@ -43,7 +43,9 @@ export const fileAdapter: FileAdapter = {
     replaceFile(path, (file) => file.write(content));
   },
   async importFile(sourceUri, path) {
-    replaceFile(path, (file) => new File(sourceUri).copySync(file, { overwrite: true }));
+    const source = new File(sourceUri);
+    replaceFile(path, (file) => source.copySync(file, { overwrite: true }));
+    source.delete();
   },
   async listDirectory(path) {
     const directory = new Directory(Paths.document, path);

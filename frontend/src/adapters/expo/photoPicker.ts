@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -40,6 +40,10 @@ export const photoPickerAdapter: PhotoPickerAdapter = {
     for (const asset of assets?.slice(0, limit) ?? []) {
       const uri = await encodeJpeg(asset);
       photos.push({ uri, byteCount: new File(uri).size });
+    }
+    // The picker's copies in the cache directory still hold their EXIF data.
+    for (const { uri } of assets ?? []) {
+      if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
     }
     return photos;
   },

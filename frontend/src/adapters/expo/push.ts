@@ -25,12 +25,16 @@ export function createPushChannel(): PushChannel {
 
   Notifications.setNotificationHandler({
     // Only the app knows whether a sound is safe: it stays silent during the user's own panic.
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
+    // The timer's reminder is scheduled by the app, which sets `silent` accordingly.
+    handleNotification: async (notification) => {
+      const data = parseMessage(notification)?.data;
+      return {
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: data?.kind === 'timer' && !data.silent,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {

@@ -16,7 +16,10 @@ export function createClockOffsetClient(
   store: ClockOffsetStore,
 ): HttpClient {
   return async <Body>(request: AxiosRequestConfig) => {
+    const sentAt = Date.now();
     const response = await httpClient<Body>(request);
+    // The header is outdated after a slow response, or when iOS suspended the app meanwhile.
+    if (Date.now() - sentAt >= MIN_OFFSET_CHANGE_MS) return response;
     const clockOffsetMs = Date.parse(response.headers.date) - Date.now();
     if (Math.abs(clockOffsetMs - store.getState().clockOffsetMs) >= MIN_OFFSET_CHANGE_MS)
       void store.saveState({ clockOffsetMs });

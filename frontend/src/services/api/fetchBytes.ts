@@ -1,12 +1,13 @@
 import { type AxiosRequestConfig, HttpStatusCode } from 'axios';
 
 import type { HttpClient } from './httpClient';
+import { IdleTimeout } from './IdleTimeout';
 
 export async function fetchBytes(
   httpClient: HttpClient,
   request: AxiosRequestConfig,
 ): Promise<Uint8Array> {
-  const { data } = await httpClient<ArrayBuffer>({
+  const { data } = await new IdleTimeout(httpClient).httpClient<ArrayBuffer>({
     ...request,
     responseType: 'arraybuffer',
     // The client recognises a refusal, such as an expired access token, by its JSON body.

@@ -4,6 +4,7 @@ import axios, {
   type AxiosResponse,
   HttpStatusCode,
 } from 'axios';
+import pLimit from 'p-limit';
 
 import { RefusalError, UnreachableError } from './errors';
 import type { ErrorResponse } from '../../types/generated';
@@ -12,6 +13,12 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** The server sets it on every response. */
 export const SERVER_HEADER = 'x-safety-alert-version';
+/**
+ * Android runs five requests per host and queues the rest, so on a stalled connection the reads of
+ * a sync would hold back a panic. Writes and the two urgent reads bypass this limit.
+ */
+const MAX_CONCURRENT_READ_COUNT = 2;
+const URGENT_URL_PATTERN = /^\/(panics|notifications)/;
 const TRANSIENT_ERROR_CODES = ['rate_limited', 'unavailable', 'internal_error'];
 
 /** Rejects with RefusalError, UnreachableError or SessionEndedError. */
@@ -29,9 +36,17 @@ export function createHttpClient(
     validateStatus: () => true,
   });
 
+  const limitReads = pLimit(MAX_CONCURRENT_READ_COUNT);
+
+  function sendRequest<Body>(request: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
+    const { method = 'GET', url = '' } = request;
+    if (method !== 'GET' || URGENT_URL_PATTERN.test(url)) return instance.request<Body>(request);
+    return limitReads(() => instance.request<Body>(request));
+  }
+
   return async <Body>(request: AxiosRequestConfig) => {
     try {
-      const response = await instance.request<Body>(request).catch((cause: AxiosError) => {
+      const response = await sendRequest<Body>(request).catch((cause: AxiosError) => {
         throw new UnreachableError(`${request.url}: ${cause.message}`, { cause });
       });
       validateResponse(response);

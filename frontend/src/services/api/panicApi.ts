@@ -3,7 +3,12 @@ import { z } from 'zod';
 
 import { UnreachableError } from './errors';
 import type { HttpClient } from './httpClient';
-import type { PanicDetails, PanicEvent, PanicCreateRequest } from '../../types/generated';
+import type {
+  PanicCreateRequest,
+  PanicDetails,
+  PanicEvent,
+  PanicResolveRequest,
+} from '../../types/generated';
 
 const deliveryProofSchema = z.object({
   id: z.string(),
@@ -22,9 +27,9 @@ export function createPanic(
 export function resolvePanic(
   httpClient: HttpClient,
   panicId: string,
-  endedAt: string,
+  request: PanicResolveRequest,
 ): Promise<PanicEvent> {
-  const data = { endedAt, sentAt: new Date().toISOString() };
+  const data: PanicResolveRequest = { ...request, sentAt: new Date().toISOString() };
   return requestPanicEvent(httpClient, { method: 'POST', url: `/panics/${panicId}/resolve`, data });
 }
 

@@ -15,11 +15,17 @@ export class ContentSync implements UserFeature {
     // The absolute value keeps a clock that was set back from suspending refreshes.
     if (Math.abs(Date.now() - this.refreshedAt) < MIN_REFRESH_INTERVAL_MS) return;
     const { device, httpClient } = this.scope;
-    await Promise.all([
-      ...CONTENT_PATHS.map((path) => device.content.fetchContent(path, httpClient)),
-      device.plans.refreshPlans(httpClient),
-    ]);
+    // Set before the requests, so that a `refreshContent` call during them is not overwritten.
     this.refreshedAt = Date.now();
+    try {
+      await Promise.all([
+        ...CONTENT_PATHS.map((path) => device.content.fetchContent(path, httpClient)),
+        device.plans.refreshPlans(httpClient),
+      ]);
+    } catch (error) {
+      this.refreshedAt = -Infinity;
+      throw error;
+    }
   }
 
   /** Refreshes regardless of age, as when an alert refers to content that is not cached. */

@@ -29,6 +29,8 @@ export class LocationTracker implements UserFeature {
   private unrecordedFixes: LocationFix[] = [];
   private lastRecording: { at: number; ping: Ping; parentIds: string[] } | null = null;
   private taskUpdate: Promise<void> = Promise.resolve();
+  /** Android keeps a task registered, without fixes, if it was restored while location was off. */
+  private isTaskVerified = false;
   private isStopped = false;
 
   constructor(private readonly scope: UserScope) {
@@ -108,7 +110,9 @@ export class LocationTracker implements UserFeature {
       return;
     }
     const isAvailable = await permissions.checkLocationAvailable();
-    if (isAvailable && !isRunning) await adapters.location.startTrackingTask();
+    const needsStart = !isRunning || (!this.isTaskVerified && adapters.lifecycle.isForeground());
+    if (isAvailable && needsStart) await adapters.location.startTrackingTask();
+    this.isTaskVerified = isAvailable && (needsStart || this.isTaskVerified);
     this.store.setState({ isTracking: isAvailable });
   }
 

@@ -28,6 +28,7 @@ function isMissing(id: string | null, records: { id: string }[] = []): boolean {
 /** The history of alerts. The socket, pushes and the feed all pass through `storeNotifications`. */
 export class NotificationInbox implements UserFeature {
   readonly pushKind = 'alert';
+  readonly isUrgent = true;
   readonly store: PersistentStore<InboxState>;
   readonly syncStatus = createStore(() => ({ hasFailed: false }));
   readonly clock: AlertClock;

@@ -7,8 +7,10 @@ import {
 } from '../../store/panicStore';
 import type { PanicDetails, PanicEvent } from '../../types/generated';
 import type { LocationFix } from '../../types/geo';
-import { getLatestTrigger, isOutdatedEvent } from '../../utils/panicEvents';
+import { isOutdatedEvent, omitEndedPosition } from '../../utils/panicEvents';
+import { createClockOffsetClient } from '../api/clockOffsetClient';
 import { isRefusal } from '../api/errors';
+import type { HttpClient } from '../api/httpClient';
 import {
   createPanic,
   describePanic,
@@ -26,9 +28,11 @@ const MAX_CACHED_FIX_AGE_MS = 120_000;
 
 export class PanicService implements UserFeature, TrackingSource {
   readonly pushKind = 'panic';
+  readonly isUrgent = true;
   readonly store: PersistentStore<StoredPanicState>;
   /** Unordered, because the server orders operations by time and a panic must wait for nothing. */
   readonly queue: PersistentQueue<PanicOperation>;
+  private readonly httpClient: HttpClient;
   private countdownTimer: ReturnType<typeof setTimeout> | undefined;
   private cachedFix: LocationFix | null = null;
   private confirmedAt = 0;
@@ -42,6 +46,7 @@ export class PanicService implements UserFeature, TrackingSource {
       send: async (operation) => this.applyEvent(await this.sendOperation(operation)),
       isOrdered: false,
     });
+    this.httpClient = createClockOffsetClient(scope.httpClient, this.store);
     tracker.addSource('panic', this);
     scope.realtime.onEvent('panic:ack', (event) => this.applyEvent(event));
     scope.realtime.onEvent('panic:update', (event) => this.applyEvent(event));
@@ -93,11 +98,11 @@ export class PanicService implements UserFeature, TrackingSource {
       void this.queue.putEntry(stage.operation.triggerId, { ...stage.operation, endedAt });
     } else if (stage.name === 'open') {
       const panicId = stage.event.id;
-      const triggerId = getLatestTrigger(stage.event)?.id;
+      const knownTriggerIds = stage.event.triggers.map(({ id }) => id);
       void this.queue.putEntry(`resolve.${panicId}`, {
         kind: 'resolve',
         panicId,
-        triggerId,
+        knownTriggerIds,
         endedAt,
       });
     }
@@ -124,7 +129,7 @@ export class PanicService implements UserFeature, TrackingSource {
   async syncState(): Promise<void> {
     this.confirmedAt = Date.now();
     const { event: knownEvent } = this.store.getState();
-    const openEvent = await fetchOpenPanic(this.scope.httpClient);
+    const openEvent = await fetchOpenPanic(this.httpClient);
     if (openEvent) await this.applyEvent(openEvent);
     else if (knownEvent?.resolvedAt === null) await this.syncClosedEvent(knownEvent);
   }
@@ -133,7 +138,7 @@ export class PanicService implements UserFeature, TrackingSource {
     const { countdown } = this.store.getState();
     if (countdown && Date.now() >= countdown.deadline) this.finishCountdown();
     // A panic without location gets no ping responses, and its socket may be silently dead.
-    const isUnconfirmed = Date.now() - this.confirmedAt >= RETRY_INTERVAL_MS;
+    const isUnconfirmed = Math.abs(Date.now() - this.confirmedAt) >= RETRY_INTERVAL_MS;
     if (isUnconfirmed && this.getStage().name === 'open') await this.scope.syncFeature(this);
   }
 
@@ -198,7 +203,7 @@ export class PanicService implements UserFeature, TrackingSource {
   }
 
   private sendOperation(operation: PanicOperation): Promise<PanicEvent> {
-    const { httpClient } = this.scope;
+    const { httpClient } = this;
     switch (operation.kind) {
       case 'raise': {
         const { triggerId, startedAt, endedAt } = operation;
@@ -207,11 +212,14 @@ export class PanicService implements UserFeature, TrackingSource {
           id: triggerId,
           startedAt,
           endedAt,
+          knownTriggerIds: [triggerId],
           location: currentFix ?? operation.location,
         });
       }
-      case 'resolve':
-        return resolvePanic(httpClient, operation.panicId, operation.endedAt);
+      case 'resolve': {
+        const { panicId, endedAt, knownTriggerIds } = operation;
+        return resolvePanic(httpClient, panicId, { endedAt, knownTriggerIds });
+      }
       case 'describe':
         return describePanic(httpClient, operation.panicId, operation.details);
     }
@@ -219,7 +227,7 @@ export class PanicService implements UserFeature, TrackingSource {
 
   private async syncClosedEvent({ id, startedAt }: PanicEvent): Promise<void> {
     try {
-      await this.applyEvent(await fetchPanic(this.scope.httpClient, id));
+      await this.applyEvent(await fetchPanic(this.httpClient, id));
     } catch (error) {
       if (!isRefusal(error, 'not_found')) throw error;
       // The server has lost the event, as after a restore from backup, so it is raised again.
@@ -240,7 +248,7 @@ export class PanicService implements UserFeature, TrackingSource {
     const { event: knownEvent } = this.store.getState();
     if (knownEvent && isOutdatedEvent(event, knownEvent)) return;
     const wasActive = this.isActive();
-    const isStored = this.store.saveState({ event });
+    const isStored = this.store.saveState({ event: omitEndedPosition(event) });
     if (!wasActive && this.isActive()) {
       // A friend, a safety timer or another phone raised it.
       void this.store.saveState({ isSummaryDismissed: false });

@@ -6,7 +6,6 @@ import type {
 } from '../../store/panicStore';
 import type { QueueEntry } from '../../store/queueStore';
 import type { PanicEvent } from '../../types/generated';
-import { getLatestTrigger } from '../../utils/panicEvents';
 
 export type PanicStage =
   | { name: 'idle' }
@@ -32,7 +31,8 @@ export function derivePanicStage(
   const openEvent = event?.resolvedAt === null ? event : null;
   const endingEntry = entries.find(({ payload, refusal }) => {
     if (refusal || payload.kind === 'describe') return false;
-    return !openEvent || payload.triggerId === getLatestTrigger(openEvent)?.id;
+    const knownIds = payload.kind === 'raise' ? [payload.triggerId] : payload.knownTriggerIds;
+    return !openEvent || openEvent.triggers.every(({ id }) => knownIds.includes(id));
   });
   if (endingEntry) return { name: 'ending', entryId: endingEntry.id };
   if (openEvent) return { name: 'open', event: openEvent };

@@ -62,6 +62,11 @@ export class RealtimeConnection {
     this.socket.on('connect', listener);
   }
 
+  /** Called when a connection attempt fails, as on a network that blocks WebSockets. */
+  onTransportError(listener: () => void): void {
+    this.socket.io.on('error', listener);
+  }
+
   onEvent<Name extends keyof EmployeeSocketEvents>(
     name: Name,
     listener: (payload: EmployeeSocketEvents[Name]) => void,
@@ -92,6 +97,11 @@ export class RealtimeConnection {
   private async handleConnectError(error: Error & { data?: unknown }): Promise<void> {
     if (isRefusal(parseErrorBody(error.data), 'unauthenticated')) {
       await Promise.allSettled([this.tokens.replaceAccessToken(this.handshakeToken)]);
+      // An expired token is routine, so the first retry does not wait.
+      if (this.refusalCount === 0) {
+        this.refusalCount = 1;
+        return this.openConnection();
+      }
     }
     this.scheduleReconnect();
   }

@@ -1,7 +1,6 @@
 import type { LookupTokens } from './LookupTokens';
 import type { FileAdapter } from '../../adapters/files';
 import type { TipPhoto } from '../../types/tips';
-import { IdleTimeout } from '../api/IdleTimeout';
 import { fetchTipPhoto } from '../api/tipApi';
 import type { UserScope } from '../user/UserScope';
 
@@ -54,7 +53,7 @@ export class TipPhotos {
   }
 
   private async downloadPhoto(tipId: string, url: string): Promise<string> {
-    const { httpClient } = new IdleTimeout(this.scope.httpClient);
+    const { httpClient } = this.scope;
     const bytes = await fetchTipPhoto(httpClient, url, await this.tokens.findToken(tipId));
     const path = this.createPath(this.downloadDirectory);
     await this.files.writeFile(path, bytes);

@@ -4,6 +4,8 @@ import type { PushData, PushMessage } from '../../adapters/push';
 export interface UserFeature {
   /** A push of this kind syncs the feature and is passed to `handlePush`. */
   readonly pushKind?: PushData['kind'];
+  /** Syncs at once when the app opens. Other features wait for the socket's connection attempt. */
+  readonly isUrgent?: boolean;
   /** Called once, after every store is loaded. */
   startFeature?(): void;
   /**

@@ -34,6 +34,7 @@ export class UserScope {
   private readonly subscriptions: Unsubscribe[] = [];
   private readonly syncTasks = new Map<UserFeature, SyncTask>();
   private features: UserFeature[] = [];
+  private isSyncPostponed = false;
 
   constructor(
     readonly device: DeviceServices,
@@ -83,6 +84,7 @@ export class UserScope {
     const { lifecycle, network, push } = this.device.adapters;
     const interval = setInterval(() => this.checkDeadlines(), DEADLINE_CHECK_INTERVAL_MS);
     this.realtime.onConnect(() => this.syncAllFeatures());
+    this.realtime.onTransportError(() => this.isSyncPostponed && this.syncAllFeatures());
     this.realtime.onEvent('sync:required', () => this.syncAllFeatures());
     let wasConnected = true;
     this.subscriptions.push(
@@ -139,14 +141,21 @@ export class UserScope {
 
   private resumeSession(): void {
     void this.checkDeadlines();
-    this.syncAllFeatures();
+    // Connecting syncs every feature, so syncing them all now would double a site's requests.
+    this.isSyncPostponed = !this.realtime.store.getState().isConnected;
+    this.syncFeatures(this.features.filter(({ isUrgent }) => isUrgent || !this.isSyncPostponed));
     this.realtime.openConnection();
   }
 
   /** Socket events are only hints; this is how the app catches up with whatever it missed. */
   private syncAllFeatures(): void {
+    this.isSyncPostponed = false;
+    this.syncFeatures(this.features);
+  }
+
+  private syncFeatures(features: UserFeature[]): void {
     for (const queue of this.queues) void queue.sendAllEntries();
-    for (const feature of this.features) void this.syncFeature(feature);
+    for (const feature of features) void this.syncFeature(feature);
   }
 
   private routePush(message: PushMessage, wasTapped: boolean): void {
