@@ -43,6 +43,17 @@ test.each([
   await expect(requestStatus()).resolves.toMatchObject({ status: 200 });
 });
 
+test('a panic with an expired token does not wait for a stalled refresh', async () => {
+  api.accounts.expireAccessTokens();
+  api.setFault('POST /auth/refresh', { kind: 'stall' });
+  await runAction(() => api.emitEvent('sync:required', {}));
+  api.clearFault('POST /auth/refresh');
+
+  await raisePanic();
+
+  expect(api.panics.events).toHaveLength(1);
+});
+
 test('the socket reconnects after its token expired', async () => {
   await setOnline(false);
   api.accounts.expireAccessTokens();

@@ -6,6 +6,9 @@ import type {
   TokenPair,
 } from '../../types/generated';
 
+/** The proxy sends the refresh for a panic to the priority process. */
+export type RefreshReason = 'panic' | 'routine';
+
 export async function exchangeSsoGrant(
   httpClient: HttpClient,
   data: SsoRequest,
@@ -16,9 +19,12 @@ export async function exchangeSsoGrant(
 export async function rotateTokens(
   httpClient: HttpClient,
   refreshToken: string,
+  reason: RefreshReason,
 ): Promise<TokenPair> {
   const data = { refreshToken };
-  return (await httpClient<TokenPair>({ method: 'POST', url: '/auth/refresh', data })).data;
+  return (
+    await httpClient<TokenPair>({ method: 'POST', url: '/auth/refresh', params: { reason }, data })
+  ).data;
 }
 
 export async function revokeSession(httpClient: HttpClient, refreshToken: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 import type { TokenPair } from '../../types/generated';
-import { rotateTokens } from '../api/accountApi';
+import { type RefreshReason, rotateTokens } from '../api/accountApi';
 import { isRefusal, RefusalError, SessionEndedError, UnreachableError } from '../api/errors';
 import type { HttpClient } from '../api/httpClient';
 
@@ -13,7 +13,7 @@ interface TokenListener {
 
 /** The tokens of one session. A request of that session can never carry another user's token. */
 export class SessionTokens {
-  private runningRefresh: Promise<void> | null = null;
+  private readonly runningRefreshes: Partial<Record<RefreshReason, Promise<void>>> = {};
   private isClosed = false;
 
   constructor(
@@ -30,7 +30,7 @@ export class SessionTokens {
     } catch (error) {
       if (!isRefusal(error, 'unauthenticated')) throw error;
     }
-    await this.replaceAccessToken(accessToken);
+    await this.replaceAccessToken(accessToken, request.url === '/panics' ? 'panic' : 'routine');
     return this.sendRequest<Body>(request).catch((error: unknown) => {
       // A 401 says nothing about the request itself, so a queue must keep it.
       throw isRefusal(error, 'unauthenticated')
@@ -43,14 +43,20 @@ export class SessionTokens {
     return this.tokens.accessToken;
   }
 
-  /** All callers whose `rejectedToken` was refused share one refresh. */
-  async replaceAccessToken(rejectedToken: string): Promise<void> {
+  /**
+   * Callers whose `rejectedToken` was refused share one refresh. A panic does not wait for a routine
+   * one, which may be stalled; the server gives both the same refresh token.
+   */
+  async replaceAccessToken(
+    rejectedToken: string,
+    reason: RefreshReason = 'routine',
+  ): Promise<void> {
     this.requireOpenSession();
     if (rejectedToken !== this.tokens.accessToken) return;
-    this.runningRefresh ??= this.refreshTokens().finally(() => {
-      this.runningRefresh = null;
+    this.runningRefreshes[reason] ??= this.refreshTokens(reason).finally(() => {
+      delete this.runningRefreshes[reason];
     });
-    await this.runningRefresh;
+    await this.runningRefreshes[reason];
   }
 
   closeSession(): void {
@@ -65,9 +71,9 @@ export class SessionTokens {
     return response;
   }
 
-  private async refreshTokens(): Promise<void> {
+  private async refreshTokens(reason: RefreshReason): Promise<void> {
     try {
-      this.tokens = await rotateTokens(this.publicClient, this.tokens.refreshToken);
+      this.tokens = await rotateTokens(this.publicClient, this.tokens.refreshToken, reason);
     } catch (error) {
       if (!(error instanceof RefusalError)) throw error;
       if (!this.isClosed) this.listener.onExpired();
