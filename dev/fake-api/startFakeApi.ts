@@ -5,6 +5,7 @@ import type { AddressInfo, Socket } from 'node:net';
 import { Server } from 'socket.io';
 
 import type { FakeApiContext } from './context';
+import { createDateHeaderSetter } from './dateHeader';
 import { createFaultInjector, type FaultControls } from './faults';
 import { type AccountControls, mountAccountRoutes } from './routes/accounts';
 import { type ChatControls, mountChatRoutes } from './routes/chat';
@@ -61,6 +62,7 @@ export async function startFakeApi(): Promise<FakeApi> {
     response.set({ Connection: 'close', [SERVER_HEADER]: 'fake' });
     next();
   });
+  app.use(createDateHeaderSetter(() => Date.now()));
   app.use(faults.middleware, context.publicRouter, context.router);
   const accounts = mountAccountRoutes(context);
   const pings = mountPingRoutes(context);

@@ -5,7 +5,6 @@ import type {
   WalkState,
 } from '../../../frontend/src/types/generated';
 import { type FakeApiContext, sendRecord } from '../context';
-import { createDateHeaderSetter } from '../dateHeader';
 
 export interface WalkControls {
   walks: FriendWalk[];
@@ -62,10 +61,6 @@ export function mountWalkRoutes(
     return walk;
   }
 
-  router.use(
-    '/walks',
-    createDateHeaderSetter(() => Date.now()),
-  );
   router.post('/walks', ({ body }, response) =>
     response.status(201).json(findWalk(body.id) ?? storeWalk(body)),
   );
