@@ -46,11 +46,12 @@ test('a timer that does not start', async ({ phone, page, captureScreen }) => {
 test('a timer that gets no answer', async ({ phone, page, stack, captureScreen }) => {
   await page.clock.install();
   await phone.launchSignedIn();
-  await page.route(`${stack.apiUrl}/timers`, () => undefined);
+  await page.route(`${stack.apiUrl}/safety-timers`, () => undefined);
   await startTimer(phone, NOTE);
   await expect(phone.getText('Starting your timer…')).toBeVisible();
   await captureScreen('timer-starting');
 
+  await phone.setAirplaneMode(true);
   await page.clock.fastForward('10:00');
   await expect(phone.getText('couldn’t be reached')).toBeVisible();
   await captureScreen('timer-abandoned');

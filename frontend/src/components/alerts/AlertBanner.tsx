@@ -5,7 +5,7 @@ import { formatAlertTitle, SEVERITY_LABELS } from './alertLabels';
 import { spacing } from '../../theme';
 import type { Notification } from '../../types/generated';
 import { formatAge } from '../../utils/time';
-import { AppText, Icon, IconCircle, SurfaceCard } from '../common';
+import { AppText, Icon, IconCircle, SurfaceCard, useIsNarrowWindow } from '../common';
 
 interface AlertBannerProps {
   notification: Notification;
@@ -13,13 +13,15 @@ interface AlertBannerProps {
   onPress?: () => void;
 }
 
-/** An active alert in at most three lines: its title, then its latest message and that one's age. */
+/** An active alert in brief: its title, then its latest message and that one's age. */
 export function AlertBanner({ notification, now, onPress }: AlertBannerProps): ReactElement {
   const { label, tone, icon } = SEVERITY_LABELS[notification.severity];
   const title = formatAlertTitle(notification);
   const latestUpdate = notification.updates.at(-1);
   const message = latestUpdate?.body ?? notification.instructions ?? notification.body;
   const age = formatAge((latestUpdate ?? notification).sentAt, now);
+  const capitalizedAge = age.charAt(0).toUpperCase() + age.slice(1);
+  const isNarrow = useIsNarrowWindow();
   return (
     <SurfaceCard
       tone={tone}
@@ -27,13 +29,13 @@ export function AlertBanner({ notification, now, onPress }: AlertBannerProps): R
       aria-label={onPress && `${label}. ${title}. ${age}. ${message}`}
       style={styles.card}
     >
-      <IconCircle icon={icon} tone={tone} variant="filled" />
+      {!isNarrow && <IconCircle icon={icon} tone={tone} variant="filled" />}
       <View style={styles.text}>
         <AppText variant="rowTitle" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="detail" tone="secondary" numberOfLines={1}>
-          {age} · {message}
+        <AppText variant="detail" tone="secondary" numberOfLines={isNarrow ? 2 : 1}>
+          {capitalizedAge} · {message}
         </AppText>
       </View>
       {onPress && <Icon name="chevron-right" />}

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.control,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   text: { minHeight: sizes.touchTarget },
   outline: { borderWidth: 1 },
   label: { flexShrink: 1 },

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { getSurfaceColors, type SurfaceVariant } from './surfaceColors';
+import { useIsNarrowWindow } from './useWindowClass';
 import { radii, spacing, type Tone, useAppTheme } from '../../theme';
 
 interface StatusPillProps {
@@ -24,15 +25,13 @@ export function StatusPill({
   style,
 }: StatusPillProps): ReactElement {
   const { colors } = useAppTheme();
+  const isNarrow = useIsNarrowWindow();
   const { background, foreground } = getSurfaceColors(colors, variant, tone);
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.pill, { backgroundColor: background }]}>
-        {icon ? (
-          <Icon name={icon} size={16} color={foreground} />
-        ) : (
-          <View style={[styles.dot, { backgroundColor: foreground }]} />
-        )}
+        {icon && <Icon name={icon} size={16} color={foreground} />}
+        {!icon && !isNarrow && <View style={[styles.dot, { backgroundColor: foreground }]} />}
         <AppText variant="detailStrong" style={[styles.label, { color: foreground }]}>
           {label}
         </AppText>

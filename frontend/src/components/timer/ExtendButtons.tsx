@@ -22,7 +22,7 @@ export function ExtendButtons({
 }: ExtendButtonsProps): ReactElement {
   return (
     <View style={styles.section}>
-      <SectionLabel>Extend</SectionLabel>
+      <SectionLabel style={styles.label}>Extend</SectionLabel>
       <View style={styles.row}>
         {EXTENSION_MINUTES.map((minutes) => {
           const seconds = minutesToSeconds(minutes);
@@ -48,6 +48,7 @@ export function ExtendButtons({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
+  label: { marginTop: 0 },
   row: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1, paddingHorizontal: spacing.xs },
 });

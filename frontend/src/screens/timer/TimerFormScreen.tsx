@@ -36,12 +36,22 @@ export function TimerFormScreen(): ReactElement {
   return (
     <ScreenLayout
       header={<AppHeader title="Safety Timer" />}
-      footer={<ActionButton icon="timer" label="Start timer" onPress={submitForm} />}
+      footer={
+        <>
+          {/* The invalid field can be scrolled out of view. */}
+          {isSubmitted && error && (
+            <FieldError
+              message={`Not started. Check ${fieldErrors.minutes ? 'the minutes' : 'your note'}.`}
+            />
+          )}
+          <ActionButton icon="timer" label="Start timer" onPress={submitForm} />
+        </>
+      }
     >
       {failure ? (
         <NoticeBanner tone="danger" {...FAILURE_TEXTS[failure]} />
       ) : (
-        <AppText tone="secondary" style={styles.introduction}>
+        <AppText tone="secondary">
           Working alone? If you don’t stop the timer in time, security is alerted.
         </AppText>
       )}
@@ -68,6 +78,5 @@ export function TimerFormScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { marginBottom: spacing.sm },
   note: { marginTop: spacing.sm },
 });

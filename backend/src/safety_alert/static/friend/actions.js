@@ -15,13 +15,19 @@ async function submitAction(button, action) {
   }
 }
 
+/** Scrolls a visible error out from under the sticky footer. */
+function setErrorVisibility(elementId, isVisible) {
+  setVisibility(elementId, isVisible);
+  if (isVisible) document.getElementById(elementId)?.scrollIntoView();
+}
+
 export async function answerInvitation(button, answer) {
-  setVisibility('answer-error', false);
-  setVisibility('answer-error', !(await submitAction(button, answer)));
+  setErrorVisibility('answer-error', false);
+  setErrorVisibility('answer-error', !(await submitAction(button, answer)));
 }
 
 function setAlertFailure(hasFailed) {
-  setVisibility('alert-error', hasFailed);
+  setErrorVisibility('alert-error', hasFailed);
   setVisibility('alert-fallback', hasFailed);
 }
 

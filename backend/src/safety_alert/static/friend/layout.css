@@ -14,6 +14,11 @@
 
 /* A shorter window, such as a phone in landscape, needs its whole height for the content. */
 @media (min-height: 440px) {
+  /* Keeps a focused control clear of the footer. */
+  html {
+    scroll-padding-bottom: 9rem;
+  }
+
   .footer {
     position: sticky;
     bottom: 0;
@@ -21,7 +26,19 @@
 }
 
 @media (max-height: 700px) {
-  .message .badge-large {
+  :is(dialog, .message:has(.steps)) .badge-large {
+    display: none;
+  }
+}
+
+.brand,
+.summary-title {
+  container-type: inline-size;
+}
+
+/* Large text needs the width of the badge. */
+@container (max-width: 12rem) {
+  :is(.brand, .summary-title) .badge {
     display: none;
   }
 }
@@ -56,11 +73,16 @@
 dialog {
   width: min(100% - 32px, 26rem);
   max-width: none;
-  padding: 28px 20px 12px;
+  padding: 28px 20px 0;
   border: 1px solid var(--border);
   border-radius: 32px;
   background: var(--card);
   color: inherit;
+}
+
+dialog .footer {
+  margin-top: 4px;
+  background: var(--card);
 }
 
 dialog::backdrop {

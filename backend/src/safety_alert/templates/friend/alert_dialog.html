@@ -11,7 +11,7 @@
       </p>
     </div>
   </div>
-  <div class="actions">
+  <div class="actions footer">
     <button id="confirm-alert-button" class="button button-danger" type="button">Yes, send alert</button>
     <div id="alert-fallback" hidden>{{ parts.call_button(site, "outlined") }}</div>
     <button id="cancel-alert-button" class="button button-text" type="button" autofocus>Cancel</button>
