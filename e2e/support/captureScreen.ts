@@ -21,6 +21,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   // Each step changes one setting, since a change of scheme renders the whole app again.
   await page.setViewportSize(STANDARD_PHONE);
   await waitForRendering(page);
+  // The error boundary would otherwise let a render error pass as a capture.
+  await expect(page.getByText('This screen couldn’t be shown')).toHaveCount(0);
   expect.soft(await listAccessibilityViolations(page), `axe on ${name}`).toEqual([]);
   await writeImage(`${STANDARD_PHONE.width}.light`);
   await page.emulateMedia({ colorScheme: 'dark' });

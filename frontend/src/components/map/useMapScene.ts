@@ -103,17 +103,20 @@ export function useMapScene(props: MeasuredMapProps): MapScene {
 
   const destinationPosition = useProjectedPosition(props.destination);
   const userPosition = useProjectedPosition(props.userFix);
+  const hasTrail = (props.trail?.length ?? 0) > 1;
   const labels = useMemo(() => {
     const markerPositions = [
       ...clusters.map(({ position }) => position),
       destinationPosition,
       userPosition,
     ].filter((position) => position !== null);
+    // A trail follows the roads, so it would strike through their names.
     const namedFeatures = features.filter(
-      ({ labelPosition }) => labelPosition && containsPosition(bounds, labelPosition),
+      ({ labelPosition, isPolygon }) =>
+        (isPolygon || !hasTrail) && labelPosition && containsPosition(bounds, labelPosition),
     );
     return layOutLabels(namedFeatures, markerPositions, camera);
-  }, [clusters, features, bounds, camera, destinationPosition, userPosition]);
+  }, [clusters, features, bounds, camera, destinationPosition, userPosition, hasTrail]);
 
   const pressCluster = useCallback(
     (cluster: PointCluster) => {

@@ -7,6 +7,7 @@ import { ReminderNotice } from './ReminderNotice';
 import {
   ActionButton,
   AppText,
+  FieldError,
   NoticeBanner,
   ScreenLayout,
   TextField,

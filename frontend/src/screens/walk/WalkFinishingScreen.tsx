@@ -35,7 +35,7 @@ export function WalkFinishingScreen({
             icon="location-off"
             tone="success"
             title="Tracking is off"
-            detail="This walk isn’t following you"
+            detail="This walk no longer sends your location"
           />
           <InfoRow
             icon="sync"
