@@ -28,7 +28,6 @@ export { ScreenLayout } from './ScreenLayout';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { SkeletonList } from './SkeletonList';
-export { SnackbarMessage } from './SnackbarMessage';
 export { StateMessage } from './StateMessage';
 export { StatusPill } from './StatusPill';
 export { StatusText } from './StatusText';
