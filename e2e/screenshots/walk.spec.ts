@@ -63,7 +63,7 @@ test('a walk that arrives', async ({ phone, page, friendPage, captureScreen }) =
   await page.getByRole('searchbox').fill('south');
   await captureScreen('walk-search');
 
-  await phone.pressButton(/South Gate/);
+  await phone.pressButton(/^South Gate/);
   await phone.setPosition({ ...SOUTH_GATE, lat: SOUTH_GATE.lat + 0.0003 });
   await expect(phone.getButton('Start anyway')).toBeVisible();
   await captureScreen('walk-destination-near');

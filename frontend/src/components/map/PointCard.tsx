@@ -33,8 +33,18 @@ export function PointCard({
   const isStacked = width / fontScale < MIN_ROW_WIDTH;
   const { icon, tone, label } = POINT_CATEGORIES[point.category];
   const position = origin && formatRelativePosition(origin, point);
+  const positionText = position && `${position.distance} ${position.direction}`;
+  // The name comes first, although the category's icon precedes it on screen.
+  const buttonLabel = [point.name, label, positionText, formatPointDetail(point)]
+    .filter(Boolean)
+    .join(', ');
   return (
-    <SurfaceCard floating={floating} onPress={onPress} style={styles.card}>
+    <SurfaceCard
+      floating={floating}
+      onPress={onPress}
+      aria-label={onPress && buttonLabel}
+      style={styles.card}
+    >
       <View accessible role="img" aria-label={label}>
         <IconCircle icon={icon} tone={tone} size={44} />
       </View>
@@ -45,9 +55,7 @@ export function PointCard({
           </AppText>
         ) : null}
         <AppText variant="rowTitle">{point.name}</AppText>
-        {position && isStacked && (
-          <AppText variant="label">{`${position.distance} ${position.direction}`}</AppText>
-        )}
+        {position && isStacked && <AppText variant="label">{positionText}</AppText>}
         <AppText variant="detail" tone="secondary">
           {formatPointDetail(point)}
         </AppText>
