@@ -1,8 +1,8 @@
 import { enableScreens } from 'react-native-screens';
 
+import { registerApp } from '../frontend/registerApp';
 import { completeAuthCallback, isAuthCallbackPage } from './fakes/browser/authCallback';
 import { createBrowserDevice } from './fakes/browser/createBrowserDevice';
-import { registerApp } from '../frontend/registerApp';
 import { SitePlanView } from '../frontend/src/components/map/SitePlanView';
 import { readAppConfig } from '../frontend/src/config/appConfig';
 

@@ -28,7 +28,10 @@ export async function needsSampleSite(databaseUrl: string): Promise<boolean> {
 }
 
 /** Loads dev/site as an administrator would load a real site. The server must be running. */
-export async function loadSampleSite(backend: Pick<Backend, 'localUrl' | 'runCommand'>, apiKey: string): Promise<void> {
+export async function loadSampleSite(
+  backend: Pick<Backend, 'localUrl' | 'runCommand'>,
+  apiKey: string,
+): Promise<void> {
   const response = await fetch(`${backend.localUrl}/console/site`, {
     method: 'PUT',
     headers: { Authorization: `Bearer ${apiKey}`, 'Content-Type': 'application/json' },

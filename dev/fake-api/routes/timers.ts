@@ -1,5 +1,6 @@
 import type { SafetyTimer, TimerCreateRequest } from '../../../frontend/src/types/generated';
 import { type FakeApiContext, sendRecord } from '../context';
+import { createDateHeaderSetter } from '../dateHeader';
 
 export interface TimerControls {
   records: SafetyTimer[];
@@ -39,10 +40,10 @@ export function mountTimerRoutes({ router, getUser }: FakeApiContext): TimerCont
     return timer;
   }
 
-  router.use('/safety-timers', (_request, response, next) => {
-    response.set('Date', getServerTime().toUTCString());
-    next();
-  });
+  router.use(
+    '/safety-timers',
+    createDateHeaderSetter(() => getServerTime().getTime()),
+  );
   router.post('/safety-timers', ({ body }, response) => {
     response.status(201).json(findTimer(body.id) ?? addTimer(body));
   });

@@ -1,5 +1,5 @@
-import type { LocationAvailability } from '../adapters/location';
 import type { EmergencySoundMode } from '../adapters/localNotifications';
+import type { LocationAvailability } from '../adapters/location';
 import type { PermissionKind, PermissionState } from '../adapters/permissions';
 
 /** A value is absent until it has been read from the device. */

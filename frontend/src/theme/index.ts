@@ -1,4 +1,4 @@
-export { type AppTheme, useAppTheme } from './appTheme';
+export { type ThemeTokens, useAppTheme } from './appTheme';
 export { darkColors, emergencyColors, lightColors } from './colors';
 export type { EmergencyStage, MapColors, ThemeColors, Tone } from './colors';
 export { useNavigationTheme } from './navigationTheme';

@@ -1,6 +1,6 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import type { AppTheme } from './appTheme';
+import type { ThemeTokens } from './appTheme';
 import { darkColors, lightColors } from './colors';
 import { fontFamilies } from './typography';
 
@@ -8,8 +8,8 @@ const fonts = configureFonts({
   config: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal', letterSpacing: 0 },
 });
 
-/** Maps an `AppTheme` to the Material 3 roles that react-native-paper reads. */
-export function createPaperTheme({ isDark, colors }: AppTheme): MD3Theme {
+/** Maps an `ThemeTokens` to the Material 3 roles that react-native-paper reads. */
+export function createPaperTheme({ isDark, colors }: ThemeTokens): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const inverseColors = isDark ? lightColors : darkColors;
   return {

@@ -15,7 +15,7 @@ export function formatClockTime(timestamp: Timestamp, locale?: string): string {
 }
 
 /** "9 Jan 2027". */
-export function formatDate(timestamp: Timestamp): string {
+export function formatCalendarDate(timestamp: Timestamp): string {
   return format(timestamp, 'd MMM yyyy');
 }
 
@@ -29,7 +29,7 @@ export function formatDayLabel(timestamp: Timestamp, now: Timestamp): string {
     case 1:
       return 'Tomorrow';
     default:
-      return formatDate(timestamp);
+      return formatCalendarDate(timestamp);
   }
 }
 

@@ -13,7 +13,7 @@ const ERROR_MESSAGES: Record<ContactChannel, string> = {
   email: 'Enter an e-mail address, like alex@example.com.',
 };
 
-const emailSchema = z
+const mailAddressSchema = z
   .email({ pattern: z.regexes.unicodeEmail })
   .regex(/@[^.]+(\.[^.]+)+$/)
   .max(MAX_EMAIL_LENGTH);
@@ -38,7 +38,7 @@ export function buildRecipientSchema(
     const { channel } = draft;
     const text = draft[channel].address.replace(FORMAT_CHARACTER_PATTERN, '').trim();
     const address =
-      channel === 'sms' ? parsePhone(text, phoneRegion) : emailSchema.safeParse(text).data;
+      channel === 'sms' ? parsePhone(text, phoneRegion) : mailAddressSchema.safeParse(text).data;
     if (address) return { channel, address, name: draft[channel].name };
     context.addIssue({
       code: 'custom',

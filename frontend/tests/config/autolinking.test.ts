@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 function listLinkedModules(project: string) {
-  const script = require.resolve('expo-modules-autolinking/bin/expo-modules-autolinking');
+  const script = require.resolve('expo/bin/autolinking');
   const output = execFileSync(process.execPath, [script, 'search', '--json'], {
     cwd: path.join(__dirname, '../../..', project),
     encoding: 'utf8',

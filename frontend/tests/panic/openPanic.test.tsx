@@ -89,6 +89,17 @@ describe('an open panic', () => {
     expect(api.panics.events[0].details).toMatchObject({ room: 'B12', cannotTalk: true });
   });
 
+  test('keeps unsent details when the user goes back', async () => {
+    await pressButton(/Add details/);
+    fireEvent.changeText(screen.getByLabelText('Room'), 'B12');
+    await pressButton('Back');
+    await advanceSeconds(1);
+
+    await pressButton(/Add details/);
+
+    expect(screen.getByDisplayValue('B12')).toBeOnTheScreen();
+  });
+
   test('ends with “I’m safe”', async () => {
     await pressButton('I’m safe');
 

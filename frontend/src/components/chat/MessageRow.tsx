@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type BubbleVariant, MessageBubble } from './MessageBubble';
+import { type BubbleVariant, ChatBubble } from './ChatBubble';
 import { MessageStatus, type MessageStatusProps } from './MessageStatus';
 import { spacing } from '../../theme';
 import type { ChatItem } from '../../types/chat';
@@ -33,11 +33,11 @@ export function MessageRow({ item, dayLabel, onRetry, onEdit }: MessageRowProps)
         </AppText>
       )}
       <View accessible role="group" aria-label={`${senderName}: ${item.text}`}>
-        <MessageBubble variant={variant}>
+        <ChatBubble variant={variant}>
           <AppText selectable tone={variant === 'outgoing' ? 'onFill' : 'default'}>
             {item.text}
           </AppText>
-        </MessageBubble>
+        </ChatBubble>
       </View>
       <MessageStatus item={item} onRetry={onRetry} onEdit={onEdit} />
       {'isThreadEnd' in item && item.isThreadEnd && (

@@ -4,7 +4,7 @@ import { StyleSheet, Text } from 'react-native';
 import { getPlanIcon } from './planIcons';
 import { fontFamilies, spacing, useAppTheme } from '../../theme';
 import type { PlanSearchResult } from '../../utils/planSearch';
-import { formatDate } from '../../utils/time';
+import { formatCalendarDate } from '../../utils/time';
 import { AppText, Icon, InfoRow, SurfaceCard } from '../common';
 
 interface PlanCardProps extends PlanSearchResult {
@@ -22,7 +22,7 @@ export function PlanCard({ plan, snippet, onPress }: PlanCardProps): ReactElemen
       <InfoRow
         icon={getPlanIcon(plan.title)}
         title={plan.title}
-        detail={`Updated ${formatDate(plan.updatedAt)}`}
+        detail={`Updated ${formatCalendarDate(plan.updatedAt)}`}
         trailing={<Icon name="chevron-right" tone="secondary" />}
       />
       <AppText variant="bodySmall" tone="secondary">

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import type { PlanDocument } from '../../types/generated';
-import { formatDate } from '../../utils/time';
+import { formatCalendarDate } from '../../utils/time';
 import { AppText, StatusPill, SurfaceCard } from '../common';
 
 interface PlanHeadingProps {
@@ -17,7 +17,7 @@ export function PlanHeading({ plan, isSaved }: PlanHeadingProps): ReactElement {
       <AppText variant="title">{plan.title}</AppText>
       <View style={styles.details}>
         <AppText variant="bodySmall" tone="secondary">
-          Updated {formatDate(plan.updatedAt)}
+          Updated {formatCalendarDate(plan.updatedAt)}
         </AppText>
         {isSaved && <StatusPill tone="success" icon="offline-pin" label="Saved on this phone" />}
       </View>

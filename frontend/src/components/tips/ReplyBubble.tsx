@@ -6,7 +6,7 @@ import { describeRefusal, STATUS_TEXTS } from './tipTexts';
 import { spacing } from '../../theme';
 import type { TipReplyView } from '../../types/tips';
 import { formatDayAndTime } from '../../utils/time';
-import { type BubbleVariant, MessageBubble } from '../chat/MessageBubble';
+import { type BubbleVariant, ChatBubble } from '../chat/ChatBubble';
 import { AppText } from '../common';
 
 interface ReplyBubbleProps {
@@ -34,11 +34,11 @@ export function ReplyBubble({ reply, now, onDelete }: ReplyBubbleProps): ReactEl
   const isOwn = reply.senderRole === 'user';
   return (
     <View style={[styles.reply, isOwn && styles.ownReply]}>
-      <MessageBubble variant={variant}>
+      <ChatBubble variant={variant}>
         <AppText selectable tone={variant === 'outgoing' ? 'onFill' : 'default'}>
           {reply.text}
         </AppText>
-      </MessageBubble>
+      </ChatBubble>
       <AppText
         variant="detail"
         tone={reply.status === 'sent' ? 'secondary' : STATUS_TEXTS[reply.status].tone}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChatComposer } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
 import { ChatMessages } from './ChatMessages';
-import { TypingIndicator } from '../../components/chat/TypingIndicator';
+import { TypingNotice } from '../../components/chat/TypingNotice';
 import { ScreenLayout } from '../../components/common';
 import { useIsDispatcherTyping, useReadReceipts } from '../../hooks/useChat';
 
@@ -13,7 +13,7 @@ export function DispatchChatScreen(): ReactElement {
   return (
     <ScreenLayout scrollable={false} header={<ChatHeader />} footer={<ChatComposer />}>
       <ChatMessages />
-      {isDispatcherTyping && <TypingIndicator />}
+      {isDispatcherTyping && <TypingNotice />}
     </ScreenLayout>
   );
 }

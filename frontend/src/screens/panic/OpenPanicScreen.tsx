@@ -6,8 +6,11 @@ import { PanicDetailsRow } from './PanicDetailsRow';
 import { PanicLocationRow } from './PanicLocationRow';
 import { EmergencyHead, InfoRow, NoticeBanner, SurfaceCard } from '../../components/common';
 import { type CallReason, useCallPrompt } from '../../hooks/useCallPrompt';
-import { useNow } from '../../hooks/useNow';
-import { usePanicOperations } from '../../hooks/usePanic';
+import {
+  useElapsedSeconds,
+  useHasDeliveredPosition,
+  usePanicOperations,
+} from '../../hooks/usePanic';
 import { useIsTracking } from '../../hooks/useTracking';
 import type { PanicEvent, TriggerSource } from '../../types/generated';
 import { getLatestTrigger } from '../../utils/panicEvents';
@@ -35,8 +38,9 @@ const SENDERS: Record<TriggerSource, string> = {
 export function OpenPanicScreen({ event }: { event: PanicEvent }): ReactElement {
   const callReason = useCallPrompt(event);
   const isOffline = callReason === 'offline';
-  const isSharingLocation = useIsTracking() && !isOffline;
-  const elapsedSeconds = (useNow(1000) - Date.parse(event.startedAt)) / 1000;
+  const hasPosition = useHasDeliveredPosition(event);
+  const isSharingLocation = useIsTracking() && hasPosition && !isOffline;
+  const elapsedSeconds = useElapsedSeconds(event.startedAt);
   const refusal = usePanicOperations().find((entry) => entry.refusal)?.refusal;
   const isAcknowledged = event.state === 'acknowledged';
   const sentLine = `${SENDERS[getLatestTrigger(event)?.source ?? 'press']} at ${formatClockTime(event.lastTriggeredAt)}.`;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import {
@@ -26,9 +26,14 @@ const TEXT_FIELDS = [
 export function PanicDetailsForm({ event }: { event: PanicEvent }): ReactElement {
   const navigation = useAppNavigation();
   const { panic } = useUserServices();
-  const { control, handleSubmit, setFocus } = useForm<PanicDetails>({
-    defaultValues: usePanicDetails(event).details,
+  const { details: sentDetails } = usePanicDetails(event);
+  const { control, getValues, handleSubmit, setFocus } = useForm<PanicDetails>({
+    defaultValues: panic.detailDrafts.get(event.id) ?? sentDetails,
   });
+  useEffect(
+    () => () => void panic.detailDrafts.set(event.id, getValues()),
+    [event.id, getValues, panic],
+  );
   const sendDetails = handleSubmit((details) => {
     panic.sendDetails(event.id, details);
     navigation.goBack();

@@ -54,7 +54,7 @@ export function QueuedPanicScreen({ entryId, startedAt }: QueuedPanicScreenProps
           tone="danger"
           title="The security system refused your alert."
           message={refusal.message}
-          action={{ label: 'Try again', onPress: () => panic.retryNow() }}
+          action={{ label: 'Try again', onPress: () => panic.retryOperations() }}
         />
       )}
       <SurfaceCard>

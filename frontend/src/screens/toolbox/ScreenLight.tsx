@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, AppText, ScreenLayout } from '../../components/common';
 import { WakeLock } from '../../components/toolbox/WakeLock';
 import { useDevicePermissions } from '../../hooks/useDevicePermissions';
-import { type AppTheme, lightColors } from '../../theme';
+import { type ThemeTokens, lightColors } from '../../theme';
 import { AppThemeContext } from '../../theme/appTheme';
 import { AppHeader } from '../shared/AppHeader';
 
@@ -16,7 +16,10 @@ interface ScreenLightProps {
   onTurnOff: () => void;
 }
 
-const WHITE_THEME: AppTheme = { isDark: false, colors: { ...lightColors, page: lightColors.card } };
+const WHITE_THEME: ThemeTokens = {
+  isDark: false,
+  colors: { ...lightColors, page: lightColors.card },
+};
 
 const REASON_TEXTS = {
   noPermission: 'The torch needs camera access, and takes no pictures.',

@@ -32,6 +32,8 @@ export class PanicService implements UserFeature, TrackingSource {
   readonly store: PersistentStore<StoredPanicState>;
   /** Unordered, because the server orders operations by time and a panic must wait for nothing. */
   readonly queue: PersistentQueue<PanicOperation>;
+  /** What the user has typed in the details form, by panic id. */
+  readonly detailDrafts = new Map<string, PanicDetails>();
   private readonly httpClient: HttpClient;
   private countdownTimer: ReturnType<typeof setTimeout> | undefined;
   private cachedFix: LocationFix | null = null;
@@ -78,7 +80,7 @@ export class PanicService implements UserFeature, TrackingSource {
 
   /** Starts the countdown, or returns to the panic that is already active. */
   pressPanic(): void {
-    if (this.isActive()) this.retryNow();
+    if (this.isActive()) this.retryOperations();
     else this.startCountdown();
     this.showPanic();
   }
@@ -114,7 +116,7 @@ export class PanicService implements UserFeature, TrackingSource {
   }
 
   /** Sends every waiting operation, refused ones included. */
-  retryNow(): void {
+  retryOperations(): void {
     for (const { id, payload, refusal } of this.queue.getEntries()) {
       if (refusal) void this.queue.putEntry(id, payload);
     }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { MessageBubble } from './MessageBubble';
+import { ChatBubble } from './ChatBubble';
 import { radii, spacing, useAppTheme } from '../../theme';
 import { AppText } from '../common';
 import { usePulse } from '../common/usePulse';
@@ -10,13 +10,13 @@ import { usePulse } from '../common/usePulse';
 const DOT_OPACITIES = [1, 0.7, 0.4];
 const MIN_PULSE_OPACITY = 0.4;
 
-export function TypingIndicator(): ReactElement {
+export function TypingNotice(): ReactElement {
   const { colors } = useAppTheme();
   const pulse = usePulse(MIN_PULSE_OPACITY);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: pulse.get() }));
   return (
     <View style={styles.row}>
-      <MessageBubble variant="incoming">
+      <ChatBubble variant="incoming">
         <Animated.View style={[styles.dots, pulseStyle]}>
           {DOT_OPACITIES.map((opacity) => (
             <View
@@ -25,7 +25,7 @@ export function TypingIndicator(): ReactElement {
             />
           ))}
         </Animated.View>
-      </MessageBubble>
+      </ChatBubble>
       <AppText variant="detail" tone="secondary" numberOfLines={1} style={styles.label}>
         Dispatch is typing
       </AppText>

@@ -10,7 +10,7 @@ interface MessageBubbleProps {
   children: ReactNode;
 }
 
-export function MessageBubble({ variant, children }: MessageBubbleProps): ReactElement {
+export function ChatBubble({ variant, children }: MessageBubbleProps): ReactElement {
   const { card, border, tones } = useAppTheme().colors;
   const colorStyles: Record<BubbleVariant, ViewStyle> = {
     incoming: { backgroundColor: card, borderColor: border },
