@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import select
 
 from safety_alert.models.deliveries import DeliveryRow
 from safety_alert.services.outbox import BROADCAST_MAIL_KIND, split_broadcast_mail
@@ -13,13 +12,14 @@ from tests.notifications.alert_requests import (
 
 
 @pytest.fixture
-def list_mails(runtime, outbox):
+def list_mails(runtime, database, outbox):
     """Lists the mails after dividing each broadcast, as the worker does."""
 
     async def list_mails():
-        async with runtime.begin_transaction() as transaction:
-            statement = select(DeliveryRow).filter_by(kind=BROADCAST_MAIL_KIND)
-            for row in await transaction.session.scalars(statement):
+        query = "SELECT id FROM deliveries WHERE kind = %s ORDER BY xmin::text::bigint"
+        for broadcast in database.execute(query, [BROADCAST_MAIL_KIND]).fetchall():
+            async with runtime.begin_transaction() as transaction:
+                row = await transaction.session.get_one(DeliveryRow, broadcast["id"])
                 await split_broadcast_mail(transaction, row)
         return outbox.list_mails()
 
