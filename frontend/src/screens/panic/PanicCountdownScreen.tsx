@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { canMeasurePosition } from '../../adapters/location';
@@ -15,10 +15,13 @@ import { CountdownDial } from '../../components/panic/CountdownDial';
 import { PANIC_COUNTDOWN_MS } from '../../config/panic';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useDevicePermissions } from '../../hooks/useDevicePermissions';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useNow } from '../../hooks/useNow';
 import { useAppServices, useUserServices } from '../../hooks/useServices';
 import { emergencyColors, maxFontScales, spacing } from '../../theme';
 import { PanicAlertBanner } from '../alerts/PanicAlertBanner';
+
+function ignoreBackPress(): void {}
 
 export function PanicCountdownScreen({ deadline }: { deadline: number }): ReactElement {
   const { panic } = useUserServices();
@@ -34,10 +37,7 @@ export function PanicCountdownScreen({ deadline }: { deadline: number }): ReactE
   useEffect(() => haptics.playHaptic('light'), [haptics, remainingSeconds]);
 
   // Android's back button must neither cancel by accident nor hide a running countdown.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(ignoreBackPress);
 
   return (
     <SafeAreaView style={styles.screen}>
