@@ -2,21 +2,21 @@
 
 import os
 from contextlib import contextmanager
+from urllib.parse import urlsplit
 from uuid import uuid4
 
 import psycopg
 import pytest
 from psycopg.rows import dict_row
-from sqlalchemy import make_url
 
 from safety_alert.database import migrate_database
 from safety_alert.models.metadata import load_metadata
 
-SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost"))
+SERVER_URL = urlsplit(os.environ.get("DATABASE_URL", "postgresql://localhost"))
 
 
 def build_database_url(name):
-    return SERVER_URL.set(database=name).render_as_string(hide_password=False)
+    return f"postgresql://{SERVER_URL.netloc}/{name}?{SERVER_URL.query}".removesuffix("?")
 
 
 @contextmanager
