@@ -5,4 +5,5 @@ pytest_plugins = [
     "tests.support.sockets",
     "tests.support.outbox",
     "tests.support.phone",
+    "tests.support.statements",
 ]

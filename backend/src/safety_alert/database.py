@@ -28,6 +28,8 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         connect_args=CONNECTION_OPTIONS,
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # The connection that was used last has the most prepared statements and cached plans.
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Parameters hold coordinates and tokens, and exception messages reach the log.
         hide_parameters=True,

@@ -1,11 +1,11 @@
-"""The collection policy of a server process, in which each socket holds about 200 objects."""
+"""The collection policy of a server process, in which each socket holds about 100 objects."""
 
 import gc
 
 # The default of (700, 10, 10) traverses every socket's objects many times while a site connects.
-# These values consider a full collection after about 400,000 net allocations, which bounds the
-# garbage that closed sockets leave.
-COLLECTION_THRESHOLDS = (10_000, 5, 5)
+# With these values a survivor reaches the oldest generation at once, and a full collection is
+# considered after about a million net allocations, which bounds the garbage of closed sockets.
+COLLECTION_THRESHOLDS = (10_000, 0, 50)
 
 
 def configure_garbage_collection() -> None:

@@ -3,7 +3,6 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
-from functools import partial
 from urllib.parse import urljoin
 
 import socketio
@@ -26,6 +25,7 @@ from safety_alert.realtime.router import SocketRouter
 from safety_alert.routers.http_app import create_http_app
 from safety_alert.runtime import Runtime
 from safety_alert.services.outbox import DeliveryTopic
+from safety_alert.services.warm_up import warm_up_urgent_paths
 
 
 def create_app(runtime: Runtime, *, schedule_jobs: bool = True) -> FastAPI:
@@ -46,6 +46,7 @@ def create_app(runtime: Runtime, *, schedule_jobs: bool = True) -> FastAPI:
                 task_group.create_task(presence.run_forever()),
             ]
             if schedule_jobs:
+                await warm_up_urgent_paths(runtime)
                 tasks.append(task_group.create_task(publisher.run_forever()))
             scheduler = create_scheduler(runtime)
             scheduler.start(paused=not schedule_jobs)
@@ -69,8 +70,12 @@ def create_app(runtime: Runtime, *, schedule_jobs: bool = True) -> FastAPI:
             allow_headers=["*"],
             expose_headers=["*"],
         )
+    # Sockets bypass FastAPI's own middleware, whose frames each connection would otherwise retain.
+    app.middleware_stack = app.build_middleware_stack()
     for audience, server in hub.servers.items():
-        app.add_middleware(partial(socketio.ASGIApp, server, socketio_path=audience.value))
+        app.middleware_stack = socketio.ASGIApp(
+            server, app.middleware_stack, socketio_path=audience
+        )
     return app
 
 

@@ -1,6 +1,5 @@
 import httpx
 import pytest
-from sqlalchemy import event
 
 CONTACT = {"name": "Security", "phone": "999", "kind": "emergency"}
 
@@ -22,13 +21,9 @@ async def test_change_reaches_the_cache_of_another_server(administrator, employe
     assert [contact["name"] for contact in response.json()["items"]] == ["Security"]
 
 
-async def test_unchanged_list_is_not_loaded_again(employee, runtime):
+async def test_unchanged_list_is_not_loaded_again(employee, record_statements):
     await employee.get("/map-points")
-    statements = []
-
-    @event.listens_for(runtime.engine.sync_engine, "before_cursor_execute", named=True)
-    def record_statement(statement, **_):
-        statements.append(statement)
+    statements = record_statements()
 
     await employee.get("/map-points")
 

@@ -1,4 +1,5 @@
 import asyncio
+from inspect import isawaitable
 from uuid import uuid4
 
 import pytest
@@ -18,7 +19,8 @@ async def delivery_client():
 def call_service(runtime):
     async def call_service(function, *arguments):
         async with runtime.begin_transaction() as transaction:
-            return await function(transaction, *arguments)
+            result = function(transaction, *arguments)
+            return await result if isawaitable(result) else result
 
     return call_service
 

@@ -3,20 +3,8 @@ from uuid import uuid4
 
 import httpx
 import pytest
-from sqlalchemy import event
 
 from tests.notifications.alert_requests import list_alerts, post_end, post_update, publish_alert
-
-
-@pytest.fixture
-def statements(runtime):
-    statements = []
-
-    @event.listens_for(runtime.engine.sync_engine, "before_cursor_execute", named=True)
-    def record_statement(statement, **_arguments):
-        statements.append(statement)
-
-    return statements
 
 
 async def test_feed_holds_the_latest_500_newest_first(employee, database):
@@ -32,10 +20,12 @@ async def test_feed_holds_the_latest_500_newest_first(employee, database):
     assert titles == list(range(501, 1, -1))
 
 
-async def test_unchanged_feed_answers_304_from_the_revision_alone(dispatcher, employee, statements):
+async def test_unchanged_feed_answers_304_from_the_revision_alone(
+    dispatcher, employee, record_statements
+):
     await publish_alert(dispatcher)
     etag = (await dispatcher.get("/notifications")).headers["ETag"]
-    statements.clear()
+    statements = record_statements()
 
     response = await employee.get("/notifications", headers={"If-None-Match": etag})
 
@@ -44,9 +34,9 @@ async def test_unchanged_feed_answers_304_from_the_revision_alone(dispatcher, em
     assert "FROM notification_feed" in statement
 
 
-async def test_concurrent_requests_share_one_load(dispatcher, employee, statements):
+async def test_concurrent_requests_share_one_load(dispatcher, employee, record_statements):
     await publish_alert(dispatcher)
-    statements.clear()
+    statements = record_statements()
 
     await asyncio.gather(*(list_alerts(employee) for _ in range(10)))
 

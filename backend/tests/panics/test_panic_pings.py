@@ -2,7 +2,6 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
 
 @pytest.fixture
@@ -146,17 +145,15 @@ async def test_pings_for_the_panic_of_another_user_are_refused(other_phone, pani
 
 
 @pytest.mark.parametrize("parent_type", ["panic", "walk", "share"])
-async def test_ping_takes_one_statement_after_authentication(phone, panic, runtime, parent_type):
+async def test_ping_takes_one_statement_after_authentication(
+    phone, panic, record_statements, parent_type
+):
     parents = {
         "panic": panic,
         "walk": await phone.start_walk(),
         "share": await phone.create_share(),
     }
-    statements = []
-
-    @event.listens_for(runtime.engine.sync_engine, "before_cursor_execute", named=True)
-    def record_statement(statement, **_):
-        statements.append(statement)
+    statements = record_statements()
 
     await phone.send_next_ping(parent_type, parents[parent_type])
 

@@ -33,3 +33,17 @@ async def test_connection_of_a_read_rolls_back_a_later_transaction(runtime, data
         await rename_site_and_fail()
 
     assert database.execute("SELECT name FROM site").fetchone()["name"] != "Uncommitted"
+
+
+async def test_new_panic_is_written_by_one_statement(phone, record_statements):
+    statements = record_statements()
+
+    await phone.raise_panic(location=phone.build_ping())
+
+    assert ["INSERT" in statement for statement in statements] == [False] * 5 + [True]
+
+
+async def test_new_panic_is_stored_as_it_is_returned(phone):
+    panic = await phone.raise_panic(location=phone.build_ping())
+
+    assert await phone.get_json(f"/panics/{panic['id']}") == panic

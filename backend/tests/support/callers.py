@@ -44,7 +44,7 @@ def create_user(app, runtime):
             )
             transaction.session.add(user)
             await transaction.session.flush()
-            tokens = await start_session(transaction, user.id)
+            tokens = start_session(transaction, user.id)
         return Caller(app, user.id, tokens.access_token, tokens.refresh_token)
 
     return create_user
@@ -54,7 +54,7 @@ def create_user(app, runtime):
 def create_api_caller(app, runtime):
     async def create_api_caller(role, name="Fire panel"):
         async with runtime.begin_transaction() as transaction:
-            row, key = await create_api_key(transaction, SystemActor.COMMAND_LINE, name, Role(role))
+            row, key = create_api_key(transaction, SystemActor.COMMAND_LINE, name, Role(role))
         return Caller(app, row.id, key)
 
     return create_api_caller

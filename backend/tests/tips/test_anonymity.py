@@ -8,8 +8,8 @@ import psycopg
 import pytest
 from PIL import ExifTags, Image
 
+from safety_alert.deferred_writes import EVENT_CHANNEL
 from safety_alert.models.metadata import load_metadata
-from safety_alert.services.events import EVENT_CHANNEL
 from tests.tips.tip_requests import (
     ANONYMOUS,
     LOOKUP_TOKEN,

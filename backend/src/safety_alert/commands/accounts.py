@@ -3,7 +3,8 @@ from typing import Annotated
 import typer
 
 from safety_alert.commands.execution import run_in_transaction
-from safety_alert.models.accounts import Role, UserRow
+from safety_alert.models.accounts import ApiKeyRow, Role, UserRow
+from safety_alert.runtime import Transaction
 from safety_alert.services import api_keys, roles
 from safety_alert.services.audit import SystemActor
 from safety_alert.services.principals import get_user_roles
@@ -35,9 +36,11 @@ def create_api_key(
     role: Annotated[Role, typer.Option(help="Any role but employee.")],
 ) -> None:
     """Create an API key, and print it as the last line."""
-    row, key = run_in_transaction(
-        lambda transaction: api_keys.create_api_key(transaction, ACTOR, name, role)
-    )
+
+    async def store_key(transaction: Transaction) -> tuple[ApiKeyRow, str]:
+        return api_keys.create_api_key(transaction, ACTOR, name, role)
+
+    row, key = run_in_transaction(store_key)
     typer.echo(f"Created API key {row.id}. It is shown only once:")
     typer.echo(key)
 

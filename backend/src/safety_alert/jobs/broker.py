@@ -28,11 +28,13 @@ def create_celery_app(settings: Settings) -> Celery:
     engine_url = build_engine_url(settings.database_url).render_as_string(hide_password=False)
     broker_url = settings.celery_broker_url or f"sqla+{engine_url}"
     transport_options: dict[str, Any] = REDIS_TRANSPORT_OPTIONS
-    if broker_url.startswith("sqla+"):
+    is_database_broker = broker_url.startswith("sqla+")
+    # Loaded now, because the import would otherwise compete with the first panic.
+    transport_class: Any = get_transport_cls("sqla" if is_database_broker else "redis")
+    if is_database_broker:
         transport_options = DATABASE_TRANSPORT_OPTIONS
         # The default is 1 s. This transport passes its options to `create_engine`, which
         # rejects `polling_interval`.
-        transport_class: Any = get_transport_cls("sqla")
         transport_class.polling_interval = DATABASE_POLLING_INTERVAL_SECONDS
 
     app = Celery("safety_alert", broker=broker_url, set_as_current=False)

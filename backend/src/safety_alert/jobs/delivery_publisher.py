@@ -13,6 +13,8 @@ logger = logging.getLogger(__name__)
 
 # No event marks the end of a back-off or the expiry of a lease.
 POLLING_INTERVAL_SECONDS = 1
+# The socket event of the same commit, such as `panic:new`, is emitted first.
+PUBLICATION_DELAY_SECONDS = 0.05
 
 
 class DeliveryPublisher:
@@ -39,3 +41,4 @@ class DeliveryPublisher:
             with suppress(TimeoutError):
                 async with asyncio.timeout(POLLING_INTERVAL_SECONDS):
                     await self._has_changes.wait()
+            await asyncio.sleep(PUBLICATION_DELAY_SECONDS)

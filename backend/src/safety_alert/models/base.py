@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Table, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -12,6 +12,8 @@ UserReference = Annotated[UUID, mapped_column(ForeignKey("users.id"))]
 
 
 class Base(DeclarativeBase):
+    __table__: ClassVar[Table]
+
     metadata = MetaData(
         naming_convention={
             "pk": "pk_%(table_name)s",

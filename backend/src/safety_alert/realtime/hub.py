@@ -6,9 +6,8 @@ from enum import StrEnum
 from typing import Generic, TypeVar
 from uuid import UUID
 
-import socketio
-
 from safety_alert.realtime.client_manager import IndexedClientManager
+from safety_alert.realtime.direct_transport import DirectSocketServer
 from safety_alert.realtime.handshakes import HandshakeAuthenticator
 from safety_alert.runtime import Runtime
 from safety_alert.schemas.base import ApiModel
@@ -39,7 +38,7 @@ class SocketHub:
     def __init__(self, runtime: Runtime, allowed_origins: Sequence[str]) -> None:
         self.runtime = runtime
         self.servers = {
-            audience: socketio.AsyncServer(
+            audience: DirectSocketServer(
                 async_mode="asgi",
                 client_manager=IndexedClientManager(),
                 transports=["websocket"],

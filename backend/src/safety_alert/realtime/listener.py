@@ -2,33 +2,51 @@
 
 import asyncio
 import logging
-from collections.abc import Sequence
+from collections.abc import Container, Iterator, Sequence
+from dataclasses import dataclass, field
 
 import psycopg
 from psycopg.conninfo import make_conninfo
 
 from safety_alert.database import CONNECTION_OPTIONS
+from safety_alert.deferred_writes import EVENT_CHANNEL
 from safety_alert.realtime.hub import Audience, SocketHub
-from safety_alert.realtime.router import SocketRouter
+from safety_alert.realtime.router import BatchRelay, SocketRouter
 from safety_alert.schemas.realtime import SyncRequired
-from safety_alert.services.events import EVENT_CHANNEL, RecordEvent
+from safety_alert.services.events import RecordEvent
 
 logger = logging.getLogger(__name__)
 router = SocketRouter()
 
 RECONNECT_DELAY_SECONDS = 0.5
+# Bounds the time for which a batch relay blocks the event loop, and so a panic.
+RELAY_BATCH_SIZE = 25
 SYNC_EVENTS = [
     router.declare_event(audience, "sync:required", SyncRequired) for audience in Audience
 ]
+
+
+@dataclass(frozen=True)
+class _RelayQueue:
+    topics: Container[str]
+    relay: BatchRelay
+    batch_size: int
+    events: asyncio.Queue[RecordEvent] = field(default_factory=asyncio.Queue)
+
+
+def _create_queues(socket_router: SocketRouter) -> Iterator[_RelayQueue]:
+    relays = socket_router.relays
+    if relays:
+        yield _RelayQueue(relays, lambda hub, events: relays[events[0].topic](hub, events[0]), 1)
+    for topic, relay in socket_router.batch_relays.items():
+        yield _RelayQueue({topic}, relay, RELAY_BATCH_SIZE)
 
 
 class EventListener:
     def __init__(self, hub: SocketHub, routers: Sequence[SocketRouter]) -> None:
         self.is_listening = False
         self._hub = hub
-        self._router_queues = [
-            (router, asyncio.Queue[RecordEvent]()) for router in routers if router.relays
-        ]
+        self._queues = [queue for router in routers for queue in _create_queues(router)]
         self._recovery_handlers = [
             handler for router in routers for handler in router.recovery_handlers
         ]
@@ -37,8 +55,8 @@ class EventListener:
     async def run_forever(self) -> None:
         async with asyncio.TaskGroup() as tasks:
             tasks.create_task(self._run_recovery_handlers())
-            for socket_router, queue in self._router_queues:
-                tasks.create_task(self._relay_events(socket_router, queue))
+            for queue in self._queues:
+                tasks.create_task(self._relay_events(queue))
             while True:
                 try:
                     await self._receive_events()
@@ -55,19 +73,19 @@ class EventListener:
             await self._request_sync()
             async for notification in connection.notifies():
                 event = RecordEvent.model_validate_json(notification.payload)
-                for socket_router, queue in self._router_queues:
-                    if event.topic in socket_router.relays:
-                        queue.put_nowait(event)
+                for queue in self._queues:
+                    if event.topic in queue.topics:
+                        queue.events.put_nowait(event)
 
-    async def _relay_events(
-        self, socket_router: SocketRouter, queue: asyncio.Queue[RecordEvent]
-    ) -> None:
+    async def _relay_events(self, queue: _RelayQueue) -> None:
         while True:
-            event = await queue.get()
+            events = [await queue.events.get()]
+            while len(events) < queue.batch_size and not queue.events.empty():
+                events.append(queue.events.get_nowait())
             try:
-                await socket_router.relays[event.topic](self._hub, event)
+                await queue.relay(self._hub, events)
             except Exception:
-                logger.exception("relay failed for topic %s", event.topic)
+                logger.exception("relay failed for topic %s", events[0].topic)
                 await self._request_sync()
 
     async def _run_recovery_handlers(self) -> None:

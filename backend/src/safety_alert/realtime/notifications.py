@@ -1,13 +1,10 @@
-from safety_alert.realtime.check_ins import relay_check_in
 from safety_alert.realtime.hub import Audience, SocketHub
 from safety_alert.realtime.router import SocketRouter
 from safety_alert.schemas.notifications import Notification
-from safety_alert.services.check_ins import CheckInTopic
 from safety_alert.services.events import RecordEvent
 from safety_alert.services.notifications import NotificationTopic, get_notification
 
-# A request for help uses this router's queue, so it never waits behind thousands of check-ins.
-router = SocketRouter(relays={CheckInTopic.HELP_REQUESTED: relay_check_in})
+router = SocketRouter()
 
 EVENTS_BY_TOPIC = {
     topic.value: [

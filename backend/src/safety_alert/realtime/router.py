@@ -1,6 +1,6 @@
 """Declares the socket events, commands and relays of one feature, as APIRouter does for HTTP."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import Any
@@ -12,6 +12,7 @@ from safety_alert.services.events import RecordEvent
 from safety_alert.services.principals import Principal
 
 Relay = Callable[[SocketHub, RecordEvent], Awaitable[None]]
+BatchRelay = Callable[[SocketHub, Sequence[RecordEvent]], Awaitable[None]]
 RecoveryHandler = Callable[[SocketHub], Awaitable[None]]
 CommandHandler = Callable[[Transaction, Principal, PayloadT], Awaitable[ApiModel | None]]
 
@@ -33,6 +34,8 @@ class SocketRouter:
     events: list[SocketEvent[Any]] = field(default_factory=list)
     commands: list[SocketCommand] = field(default_factory=list)
     relays: dict[str, Relay] = field(default_factory=dict)
+    # For a topic with thousands of events. Each has its own queue, and takes several at a time.
+    batch_relays: dict[str, BatchRelay] = field(default_factory=dict)
     # Called after this process may have missed events, and again until they succeed.
     recovery_handlers: list[RecoveryHandler] = field(default_factory=list)
 

@@ -1,60 +1,88 @@
 from collections.abc import Sequence
-from dataclasses import dataclass, fields
+from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
 from uuid import UUID, uuid4
 
-from sqlalchemy import Executable, bindparam, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import (
+    ARRAY,
+    Executable,
+    RowMapping,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    func,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from safety_alert.json_rows import build_row_insert, encode_rows
 from safety_alert.models.accounts import UserRow
 from safety_alert.models.check_ins import CheckInRow, CheckInStatus
 from safety_alert.models.content import RosterEntryRow
-from safety_alert.repositories.users import find_user
 
 
 @dataclass(frozen=True)
 class CheckInAnswer:
+    notification_id: UUID
+    person_id: UUID
     status: CheckInStatus
     answered_at: datetime
     device_answered_at: datetime | None = None
     recorded_by: str | None = None
 
 
-async def upsert_check_in(
-    session: AsyncSession, notification_id: UUID, person_id: UUID, answer: CheckInAnswer
-) -> CheckInRow | None:
-    """Store `answer` and return its row, or return None if it is a repeat or is out of date."""
-    statement = _build_upsert(
-        needs_help=answer.status is CheckInStatus.NEED_HELP,
-        has_device_time=answer.device_answered_at is not None,
-    )
-    keys = {"id": uuid4(), "notification_id": notification_id, "person_id": person_id}
-    row: CheckInRow | None = await session.scalar(statement, keys | vars(answer))
-    return row
-
-
-@cache
-def _build_upsert(*, needs_help: bool, has_device_time: bool) -> Executable:
-    statement = insert(CheckInRow).values(
-        {column: bindparam(column.name) for column in CheckInRow.__table__.c}
-    )
+def _build_upsert() -> Executable:
+    statement = build_row_insert("answers", CheckInRow.__table__)
     answer = statement.excluded
-    columns = {field.name: answer[field.name] for field in fields(CheckInAnswer)}
-    is_change = CheckInRow.status != answer.status
     # A slow device clock must never discard a request for help.
-    if not needs_help:
-        is_change &= CheckInRow.answered_at <= answer.answered_at
-    if has_device_time:
-        is_change &= CheckInRow.device_answered_at.is_distinct_from(answer.device_answered_at)
-    else:
-        del columns["device_answered_at"]
+    is_in_order = (answer.status == CheckInStatus.NEED_HELP) | (
+        CheckInRow.answered_at <= answer.answered_at
+    )
+    is_replay = (CheckInRow.device_answered_at == answer.device_answered_at).is_(True)
+    device_time = func.coalesce(answer.device_answered_at, CheckInRow.device_answered_at)
     return select(CheckInRow).from_statement(
         statement.on_conflict_do_update(
-            index_elements=["notification_id", "person_id"], set_=columns, where=is_change
-        ).returning(CheckInRow)
+            index_elements=["notification_id", "person_id"],
+            set_={
+                "status": answer.status,
+                "answered_at": answer.answered_at,
+                "device_answered_at": device_time,
+                "recorded_by": answer.recorded_by,
+            },
+            where=(CheckInRow.status != answer.status) & is_in_order & ~is_replay,
+        ).returning(CheckInRow.__table__)
     )
+
+
+_UPSERT = _build_upsert()
+_SELECT_WITH_PEOPLE = (
+    select(
+        CheckInRow.__table__,
+        *(
+            case((UserRow.id.is_(None), RosterEntryRow.__table__.c[name]), else_=column).label(name)
+            for name, column in UserRow.__table__.c["display_name", "email", "phone"].items()
+        ),
+    )
+    .outerjoin(UserRow, UserRow.id == CheckInRow.person_id)
+    .outerjoin(RosterEntryRow, RosterEntryRow.id == CheckInRow.person_id)
+    .where(CheckInRow.id == any_(bindparam("check_in_ids", type_=ARRAY(Uuid))))
+    .where(UserRow.id.is_not(None) | RosterEntryRow.id.is_not(None))
+)
+
+
+async def upsert_check_ins(
+    session: AsyncSession, answers: Sequence[CheckInAnswer]
+) -> list[CheckInRow | None]:
+    """Return the stored row of each answer, or None for one that is a repeat or is out of date.
+
+    PostgreSQL refuses two answers of one person to one notification.
+    """
+    parameters = {"answers": encode_rows({"id": uuid4(), **vars(answer)} for answer in answers)}
+    rows = await session.scalars(_UPSERT, parameters)
+    rows_by_key = {(row.notification_id, row.person_id): row for row in rows}
+    return [rows_by_key.get((answer.notification_id, answer.person_id)) for answer in answers]
 
 
 async def renew_help_request(
@@ -68,8 +96,12 @@ async def renew_help_request(
     )
 
 
-async def get_check_in(session: AsyncSession, check_in_id: UUID) -> CheckInRow:
-    return await session.get_one(CheckInRow, check_in_id)
+async def list_check_ins_with_people(
+    session: AsyncSession, check_in_ids: Sequence[UUID]
+) -> Sequence[RowMapping]:
+    """Omits the answer of a person who was removed from the roster."""
+    result = await session.execute(_SELECT_WITH_PEOPLE, {"check_in_ids": check_in_ids})
+    return result.mappings().all()
 
 
 async def get_person_check_in(
@@ -89,7 +121,3 @@ async def list_person_check_ins(
         .limit(limit)
     )
     return (await session.scalars(statement)).all()
-
-
-async def find_person(session: AsyncSession, person_id: UUID) -> UserRow | RosterEntryRow | None:
-    return await find_user(session, person_id) or await session.get(RosterEntryRow, person_id)

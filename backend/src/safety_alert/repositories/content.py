@@ -2,12 +2,12 @@ from collections.abc import Sequence
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
-from pydantic_core import to_json
-from sqlalchemy import Uuid, any_, bindparam, delete, func, literal, select, text
+from sqlalchemy import Uuid, any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, undefer
 
+from safety_alert.json_rows import build_row_insert, encode_rows
 from safety_alert.models.content import (
     ContactRow,
     ContentKind,
@@ -32,11 +32,12 @@ SORT_COLUMNS: dict[type[ContentRow], list[InstrumentedAttribute[Any]]] = {
     RosterEntryRow: [RosterEntryRow.display_name],
 }
 
-_SELECT_VERSION = select(ContentVersionRow.version).filter_by(kind=bindparam("kind"))
+_SELECT_VERSIONS = select(ContentVersionRow.kind, ContentVersionRow.version)
 
 
-async def get_content_version(session: AsyncSession, kind: ContentKind) -> UUID | None:
-    return await session.scalar(_SELECT_VERSION, {"kind": kind})
+async def map_content_versions(session: AsyncSession) -> dict[ContentKind, UUID]:
+    """Omits a kind that was never changed."""
+    return {row.kind: row.version for row in await session.execute(_SELECT_VERSIONS)}
 
 
 async def renew_content_version(session: AsyncSession, kind: ContentKind) -> None:
@@ -71,12 +72,8 @@ async def list_roster_entries(session: AsyncSession, query: RosterQuery) -> RowP
 async def insert_rows(
     session: AsyncSession, row_class: type[ContentRow], rows: Sequence[dict[str, Any]]
 ) -> None:
-    """Send the rows as one JSON parameter, which is much faster than binding each value."""
-    table = row_class.__tablename__
-    statement = text(
-        f"INSERT INTO {table} SELECT * FROM json_populate_recordset(NULL::{table}, :rows)"
-    )
-    await session.execute(statement, {"rows": to_json(rows).decode()})
+    statement = build_row_insert("rows", row_class.__table__)
+    await session.execute(statement, {"rows": encode_rows(rows)})
 
 
 async def delete_rows(

@@ -3,7 +3,18 @@ from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, delete, func, select, text, update
+from sqlalchemy import (
+    Executable,
+    Integer,
+    Interval,
+    bindparam,
+    delete,
+    exists,
+    func,
+    select,
+    text,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -12,6 +23,28 @@ from safety_alert.repositories.pagination import RowPage, fetch_page
 from safety_alert.schemas.deliveries import DeliveryQuery
 
 IS_PENDING = DeliveryRow.state == DeliveryState.PENDING
+
+_START_ATTEMPT = (
+    update(DeliveryRow)
+    .where(DeliveryRow.id == bindparam("delivery_id"), IS_PENDING)
+    .where(DeliveryRow.attempt_count == bindparam("number", type_=Integer) - 1)
+    .where(DeliveryRow.lease_expires_at.is_not(None))
+    .values(
+        attempt_count=bindparam("number", type_=Integer),
+        lease_expires_at=DeliveryRow.lease_expires_at
+        + bindparam("lease_extension", type_=Interval),
+    )
+    .returning(DeliveryRow)
+    .execution_options(synchronize_session=False)
+)
+_LOCK_DELIVERY = select(DeliveryRow).filter_by(id=bindparam("delivery_id")).with_for_update()
+_HAS_WAITING_DELIVERY = select(
+    exists().where(
+        DeliveryRow.concurrency_key == bindparam("key"),
+        DeliveryRow.lease_expires_at.is_(None),
+        IS_PENDING,
+    )
+)
 
 
 class Attempt(NamedTuple):
@@ -69,21 +102,16 @@ async def start_attempt(
     session: AsyncSession, attempt: Attempt, lease_extension: timedelta
 ) -> DeliveryRow | None:
     """Return None if `attempt` has already started, as when the broker repeats a message."""
-    return await session.scalar(
-        update(DeliveryRow)
-        .where(DeliveryRow.id == attempt.delivery_id, IS_PENDING)
-        .where(DeliveryRow.attempt_count == attempt.number - 1)
-        .where(DeliveryRow.lease_expires_at.is_not(None))
-        .values(
-            attempt_count=attempt.number,
-            lease_expires_at=DeliveryRow.lease_expires_at + lease_extension,
-        )
-        .returning(DeliveryRow)
-    )
+    parameters = {**attempt._asdict(), "lease_extension": lease_extension}
+    return await session.scalar(_START_ATTEMPT, parameters)
 
 
 async def lock_delivery(session: AsyncSession, delivery_id: UUID) -> DeliveryRow | None:
-    return await session.get(DeliveryRow, delivery_id, with_for_update=True)
+    return await session.scalar(_LOCK_DELIVERY, {"delivery_id": delivery_id})
+
+
+async def has_waiting_delivery(session: AsyncSession, concurrency_key: str) -> bool:
+    return bool(await session.scalar(_HAS_WAITING_DELIVERY, {"key": concurrency_key}))
 
 
 async def list_deliveries(session: AsyncSession, query: DeliveryQuery) -> RowPage[DeliveryRow]:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select, tuple_, update
+from sqlalchemy import bindparam, delete, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.geo import Coordinates
@@ -14,17 +14,19 @@ from safety_alert.schemas.base import PageQuery
 
 DELETION_BATCH_SIZE = 100_000
 
+_SELECT_PANIC_PING = (
+    select(PingRow)
+    .join(PanicRow, PanicRow.id == PingRow.parent_id)
+    .where(PingRow.id == bindparam("ping_id"), PingRow.parent_type == PingParentType.PANIC)
+    .where(PanicRow.user_id == bindparam("user_id"))
+    .order_by(PingRow.received_at.desc())
+)
+
 
 async def find_panic_ping(
     session: AsyncSession, ping_id: UUID, user_id: UUID | None
 ) -> PingRow | None:
-    return await session.scalar(
-        select(PingRow)
-        .join(PanicRow, PanicRow.id == PingRow.parent_id)
-        .where(PingRow.id == ping_id, PingRow.parent_type == PingParentType.PANIC)
-        .where(PanicRow.user_id == user_id)
-        .order_by(PingRow.received_at.desc())
-    )
+    return await session.scalar(_SELECT_PANIC_PING, {"ping_id": ping_id, "user_id": user_id})
 
 
 async def list_panic_pings(

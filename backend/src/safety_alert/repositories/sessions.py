@@ -2,24 +2,29 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import ARRAY, Text, any_, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.accounts import UserSessionRow
 
+_TOKEN_HASHES = any_(bindparam("token_hashes", type_=ARRAY(Text)))
 _SELECT_BY_TOKEN = select(UserSessionRow).where(
-    (UserSessionRow.refresh_token_hash == bindparam("token_hash"))
-    | (UserSessionRow.previous_token_hash == bindparam("token_hash"))
+    (UserSessionRow.refresh_token_hash == _TOKEN_HASHES)
+    | (UserSessionRow.previous_token_hash == _TOKEN_HASHES)
 )
-_LOCK_BY_TOKEN = _SELECT_BY_TOKEN.with_for_update()
+_LOCK_BY_TOKEN = _SELECT_BY_TOKEN.order_by(UserSessionRow.id).with_for_update()
 
 
 async def find_session_by_token(session: AsyncSession, token_hash: str) -> UserSessionRow | None:
-    return await session.scalar(_SELECT_BY_TOKEN, {"token_hash": token_hash})
+    return await session.scalar(_SELECT_BY_TOKEN, {"token_hashes": [token_hash]})
 
 
-async def lock_session_by_token(session: AsyncSession, token_hash: str) -> UserSessionRow | None:
-    return await session.scalar(_LOCK_BY_TOKEN, {"token_hash": token_hash})
+async def lock_sessions_by_token(
+    session: AsyncSession, token_hashes: Sequence[str]
+) -> dict[str | None, UserSessionRow]:
+    """Return the sessions of `token_hashes`, each under both of its hashes."""
+    rows = await session.scalars(_LOCK_BY_TOKEN, {"token_hashes": token_hashes})
+    return {key: row for row in rows for key in (row.refresh_token_hash, row.previous_token_hash)}
 
 
 async def lock_session(session: AsyncSession, session_id: UUID) -> UserSessionRow | None:

@@ -7,10 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.models.shares import ShareRow
 
+IS_ACTIVE_SHARE = (ShareRow.expires_at > bindparam("now")) & ~ShareRow.revoked
+
 _SELECT_ACTIVE_SHARES = (
     select(ShareRow)
-    .where(ShareRow.user_id == bindparam("user_id"))
-    .where(ShareRow.expires_at > bindparam("now"), ~ShareRow.revoked)
+    .where(ShareRow.user_id == bindparam("user_id"), IS_ACTIVE_SHARE)
     .order_by(ShareRow.created_at.desc(), ShareRow.id)
 )
 

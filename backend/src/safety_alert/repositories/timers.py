@@ -15,6 +15,14 @@ EXPIRY_BATCH_SIZE = 50
 
 _SELECT_OPEN_TIMERS = select(TimerRow).where(TimerRow.ended_at.is_(None))
 _SELECT_USER_TIMER = _SELECT_OPEN_TIMERS.where(TimerRow.user_id == bindparam("user_id"))
+_CLAIM_OVERDUE_TIMERS = (
+    _SELECT_OPEN_TIMERS.join(TimerRow.user)
+    .options(contains_eager(TimerRow.user))
+    .where(TimerRow.expires_at <= bindparam("now"))
+    .order_by(TimerRow.expires_at)
+    .limit(EXPIRY_BATCH_SIZE)
+    .with_for_update(of=[UserRow, TimerRow], key_share=True, skip_locked=True)
+)
 
 
 async def find_timer(session: AsyncSession, timer_id: UUID) -> TimerRow | None:
@@ -33,12 +41,4 @@ async def list_timers(session: AsyncSession, query: OpenFilterQuery) -> RowPage[
 
 async def claim_overdue_timers(session: AsyncSession, now: datetime) -> Sequence[TimerRow]:
     """Locks each timer's user too, because requests lock the user before they change a timer."""
-    rows = await session.scalars(
-        _SELECT_OPEN_TIMERS.join(TimerRow.user)
-        .options(contains_eager(TimerRow.user))
-        .where(TimerRow.expires_at <= now)
-        .order_by(TimerRow.expires_at)
-        .limit(EXPIRY_BATCH_SIZE)
-        .with_for_update(of=[UserRow, TimerRow], key_share=True, skip_locked=True)
-    )
-    return rows.all()
+    return (await session.scalars(_CLAIM_OVERDUE_TIMERS, {"now": now})).all()

@@ -22,14 +22,14 @@ class SessionUser(NamedTuple):
 
 
 _USERS, _SESSIONS = UserRow.__table__, UserSessionRow.__table__
-# Every request and handshake runs one of these, so they are built once and bypass the ORM.
-_SELECT_ACTIVE_USERS = (
-    select(*_USERS.c[SessionUser._fields]).join(_SESSIONS).where(_USERS.c.deactivated_at.is_(None))
+# Every request and handshake runs it, so it is built once and bypasses the ORM.
+_SELECT_SESSION_USERS = (
+    select(*_USERS.c[SessionUser._fields], _SESSIONS.c.id)
+    .join_from(_USERS, _SESSIONS)
+    .where(_SESSIONS.c.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
+    .where(_USERS.c.deactivated_at.is_(None))
 )
-_SELECT_SESSION_USER = _SELECT_ACTIVE_USERS.where(_SESSIONS.c.id == bindparam("session_id"))
-_SELECT_SESSION_USERS = _SELECT_ACTIVE_USERS.add_columns(_SESSIONS.c.id).where(
-    _SESSIONS.c.id == any_(bindparam("session_ids", type_=ARRAY(Uuid)))
-)
+_LOCK_USER = select(UserRow).filter_by(id=bindparam("user_id")).with_for_update(key_share=True)
 
 
 async def find_user(session: AsyncSession, user_id: UUID) -> UserRow | None:
@@ -38,20 +38,15 @@ async def find_user(session: AsyncSession, user_id: UUID) -> UserRow | None:
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> UserRow:
     """Serialise this transaction with others that change the same user's records."""
-    return await session.get_one(UserRow, user_id, with_for_update={"key_share": True})
+    user = (await session.scalars(_LOCK_USER, {"user_id": user_id})).one()
+    # The identity map is weak. This reference saves a panic from loading the row again.
+    session.info["locked_user"] = user
+    return user
 
 
 async def find_and_lock_user(session: AsyncSession, user_id: UUID) -> UserRow | None:
     """Like `lock_user`, for a `user_id` that may not exist."""
-    return await session.get(UserRow, user_id, with_for_update={"key_share": True})
-
-
-async def find_active_user_by_session(
-    session: AsyncSession, session_id: UUID
-) -> SessionUser | None:
-    connection = await session.connection()
-    row = (await connection.execute(_SELECT_SESSION_USER, {"session_id": session_id})).first()
-    return None if row is None else SessionUser(*row)
+    return await session.scalar(_LOCK_USER, {"user_id": user_id})
 
 
 async def map_active_users_by_session(

@@ -17,6 +17,12 @@ _SELECT_OPEN_WALKS = _SELECT_WALKS.where(WalkRow.ended_at.is_(None))
 _SELECT_USER_WALK = _SELECT_OPEN_WALKS.where(WalkRow.user_id == bindparam("user_id"))
 _SELECT_UNEXPIRED_WALK = _SELECT_USER_WALK.where(WalkRow.expires_at > bindparam("now"))
 _LOCK_USER_WALK = _SELECT_USER_WALK.with_for_update(of=WalkRow, key_share=True)
+_CLAIM_OVERDUE_WALKS = (
+    _SELECT_OPEN_WALKS.where(WalkRow.expires_at <= bindparam("now"))
+    .order_by(WalkRow.expires_at)
+    .limit(EXPIRY_BATCH_SIZE)
+    .with_for_update(of=WalkRow, key_share=True, skip_locked=True)
+)
 
 
 async def find_walk(session: AsyncSession, walk_id: UUID) -> WalkRow | None:
@@ -44,10 +50,4 @@ async def list_walks(
 
 
 async def claim_overdue_walks(session: AsyncSession, now: datetime) -> Sequence[WalkRow]:
-    rows = await session.scalars(
-        _SELECT_OPEN_WALKS.where(WalkRow.expires_at <= now)
-        .order_by(WalkRow.expires_at)
-        .limit(EXPIRY_BATCH_SIZE)
-        .with_for_update(of=WalkRow, key_share=True, skip_locked=True)
-    )
-    return rows.all()
+    return (await session.scalars(_CLAIM_OVERDUE_WALKS, {"now": now})).all()

@@ -1,22 +1,30 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Insert, Table, any_, delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from safety_alert.models.deliveries import WebhookEventType, WebhookRow
+from safety_alert.json_rows import build_row_source
+from safety_alert.models.deliveries import WebhookRow
 
 
-async def list_subscribed_webhook_ids(
-    session: AsyncSession, event_type: WebhookEventType
-) -> Sequence[UUID]:
-    """The lock keeps a concurrent deletion from failing the caller's transaction on commit."""
-    statement = (
-        select(WebhookRow.id)
-        .where(WebhookRow.event_types.contains([event_type.value]))
-        .with_for_update(read=True, key_share=True)
+def build_subscriber_insert(parameter_name: str, deliveries: Table) -> Insert:
+    """Insert one copy of each delivery for each webhook that subscribes to its `kind`.
+
+    The lock keeps a concurrent deletion of the webhook from failing the transaction.
+    """
+    template = build_row_source(parameter_name, deliveries.c)
+    columns = dict(template.c.items()) | {
+        "id": func.gen_random_uuid(),
+        "webhook_id": WebhookRow.id.expression,
+        "concurrency_key": func.concat(template.c.channel, ":", WebhookRow.id),
+    }
+    rows = (
+        select(*columns.values())
+        .join_from(template, WebhookRow, template.c.kind == any_(WebhookRow.event_types))
+        .with_for_update(of=WebhookRow, read=True, key_share=True)
     )
-    return (await session.scalars(statement)).all()
+    return insert(deliveries).from_select(list(columns), rows)
 
 
 async def list_webhooks(session: AsyncSession) -> Sequence[WebhookRow]:

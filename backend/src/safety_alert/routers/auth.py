@@ -4,7 +4,7 @@ from urllib.parse import urlencode
 from fastapi import APIRouter, Request
 from fastapi.responses import RedirectResponse
 
-from safety_alert.routers.dependencies import RequestTransaction
+from safety_alert.routers.dependencies import CurrentRuntime, RequestTransaction
 from safety_alert.schemas.accounts import (
     RefreshTokenRequest,
     SessionResponse,
@@ -26,9 +26,9 @@ async def sign_in_user(
 
 
 @router.post("/refresh")
-async def refresh_session(transaction: RequestTransaction, body: RefreshTokenRequest) -> TokenPair:
+async def refresh_session(runtime: CurrentRuntime, body: RefreshTokenRequest) -> TokenPair:
     """Rotate the tokens. Only a 401 means that the session has ended."""
-    return await sessions.refresh_session(transaction, body.refresh_token)
+    return await sessions.refresh_session(runtime, body.refresh_token)
 
 
 @router.post("/sign-out", status_code=HTTPStatus.NO_CONTENT)

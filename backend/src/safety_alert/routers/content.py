@@ -4,8 +4,12 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query, Request, Response
 
 from safety_alert.models.content import ContentKind
-from safety_alert.routers.dependencies import Employee, RequestTransaction
-from safety_alert.routers.etags import NOT_MODIFIED_RESPONSES, build_cached_response
+from safety_alert.routers.dependencies import Employee, RequestTransaction, get_runtime
+from safety_alert.routers.etags import (
+    NOT_MODIFIED_RESPONSES,
+    build_conditional_response,
+    get_cached_payload,
+)
 from safety_alert.runtime import Transaction
 from safety_alert.schemas.base import ApiModel, TrimmedText
 from safety_alert.schemas.content import EmergencyContactList, MapPointList, ResourceList
@@ -24,42 +28,36 @@ CONTENT_LOADERS: dict[ContentKind, Callable[[Transaction], Awaitable[ApiModel]]]
 }
 
 
-async def build_content_response(
-    request: Request, transaction: Transaction, kind: ContentKind
-) -> Response:
-    version = await content.get_content_version(transaction, kind)
-    return await build_cached_response(
-        request, kind, version, lambda: CONTENT_LOADERS[kind](transaction)
-    )
+async def build_content_response(request: Request, kind: ContentKind) -> Response:
+    runtime = await get_runtime(request)
+    version = await runtime.read_in_batch(content.list_content_versions, kind)
+    payload = await get_cached_payload(runtime, CONTENT_LOADERS[kind], version)
+    return build_conditional_response(request, payload)
 
 
 @router.get("/contacts", response_model=EmergencyContactList, responses=NOT_MODIFIED_RESPONSES)
-async def list_contacts(request: Request, transaction: RequestTransaction, _: Employee) -> Response:
-    return await build_content_response(request, transaction, ContentKind.CONTACTS)
+async def list_contacts(request: Request, _: Employee) -> Response:
+    return await build_content_response(request, ContentKind.CONTACTS)
 
 
 @router.get("/map-points", response_model=MapPointList, responses=NOT_MODIFIED_RESPONSES)
-async def list_map_points(
-    request: Request, transaction: RequestTransaction, _: Employee
-) -> Response:
-    return await build_content_response(request, transaction, ContentKind.MAP_POINTS)
+async def list_map_points(request: Request, _: Employee) -> Response:
+    return await build_content_response(request, ContentKind.MAP_POINTS)
 
 
 @router.get("/site-plan", response_model=SitePlan, responses=NOT_MODIFIED_RESPONSES)
-async def get_site_plan(request: Request, transaction: RequestTransaction, _: Employee) -> Response:
-    return await build_content_response(request, transaction, ContentKind.SITE_PLAN)
+async def get_site_plan(request: Request, _: Employee) -> Response:
+    return await build_content_response(request, ContentKind.SITE_PLAN)
 
 
 @router.get("/plans", response_model=PlanDocumentList, responses=NOT_MODIFIED_RESPONSES)
-async def list_plans(request: Request, transaction: RequestTransaction, _: Employee) -> Response:
-    return await build_content_response(request, transaction, ContentKind.PLANS)
+async def list_plans(request: Request, _: Employee) -> Response:
+    return await build_content_response(request, ContentKind.PLANS)
 
 
 @router.get("/resources", response_model=ResourceList, responses=NOT_MODIFIED_RESPONSES)
-async def list_resources(
-    request: Request, transaction: RequestTransaction, _: Employee
-) -> Response:
-    return await build_content_response(request, transaction, ContentKind.RESOURCES)
+async def list_resources(request: Request, _: Employee) -> Response:
+    return await build_content_response(request, ContentKind.RESOURCES)
 
 
 @router.get("/places")

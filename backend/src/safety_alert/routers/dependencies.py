@@ -1,10 +1,10 @@
 """The transaction and the caller of a request."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security import HTTPBearer
 
 from safety_alert.errors import UnauthenticatedError
 from safety_alert.models.accounts import Role
@@ -15,8 +15,6 @@ from safety_alert.services.principals import Principal
 
 EMPLOYEE_RATE_LIMIT = RateLimit("requests", per_minute=1200)
 CONSOLE_RATE_LIMIT = RateLimit("console requests", per_minute=12_000)
-
-bearer_scheme = HTTPBearer(auto_error=False, description="An access token or an API key")
 
 
 async def get_runtime(request: Request) -> Runtime:
@@ -39,34 +37,31 @@ async def begin_transaction(request: Request) -> AsyncIterator[Transaction]:
 RequestTransaction = Annotated[Transaction, Depends(begin_transaction, scope="function")]
 
 
-BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+class _RoleGuard(HTTPBearer):
+    """Extends the scheme, because FastAPI spends more on a nested dependency than this does."""
 
+    def __init__(self, roles: Sequence[Role], rate_limit: RateLimit | None) -> None:
+        super().__init__(
+            scheme_name="HTTPBearer", auto_error=False, description="An access token or an API key"
+        )
+        self._roles = roles
+        self._rate_limit = rate_limit
 
-async def authorize_caller(
-    transaction: Transaction,
-    credentials: HTTPAuthorizationCredentials | None,
-    *roles: Role,
-    rate_limit: RateLimit | None,
-) -> Principal:
-    """Return the caller if it has any of `roles`."""
-    if credentials is None:
-        raise UnauthenticatedError("Authorization header with a bearer token is required")
-    principal = await authenticate_token(transaction, credentials.credentials)
-    principal.require_any_role(*roles)
-    if rate_limit is not None:
-        transaction.rate_limiter.record_use(rate_limit, principal.id)
-    return principal
+    async def __call__(self, request: Request) -> Principal:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        if credentials is None:
+            raise UnauthenticatedError("Authorization header with a bearer token is required")
+        runtime = await get_runtime(request)
+        principal = await authenticate_token(runtime, credentials.credentials)
+        principal.require_any_role(*self._roles)
+        if self._rate_limit is not None:
+            runtime.rate_limiter.record_use(self._rate_limit, principal.id)
+        return principal
 
 
 def require_roles(*roles: Role, rate_limit: RateLimit | None) -> Any:
-    """Return `authorize_caller` as a dependency."""
-
-    async def authorize_request(
-        transaction: RequestTransaction, credentials: BearerCredentials
-    ) -> Principal:
-        return await authorize_caller(transaction, credentials, *roles, rate_limit=rate_limit)
-
-    return Depends(authorize_request)
+    """Return a dependency that yields the caller if it has any of `roles`."""
+    return Depends(_RoleGuard(roles, rate_limit))
 
 
 Employee = Annotated[Principal, require_roles(Role.EMPLOYEE, rate_limit=EMPLOYEE_RATE_LIMIT)]

@@ -3,68 +3,73 @@
 import asyncio
 import gzip
 import hashlib
-from collections import defaultdict
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from http import HTTPStatus
-from typing import Any
+from typing import Any, NamedTuple
 from weakref import WeakKeyDictionary
 
-from fastapi import FastAPI, Request, Response
+from fastapi import Request, Response
 
+from safety_alert.runtime import Runtime, Transaction
 from safety_alert.schemas.base import ApiModel
 
-PayloadLoader = Callable[[], Awaitable[ApiModel]]
+PayloadLoader = Callable[[Transaction], Awaitable[ApiModel]]
 
-# For the `responses` argument of a route that returns `build_cached_response`.
+# zlib's default. The gzip module's default of 9 is several times slower.
+COMPRESSION_LEVEL = 6
+# For the `responses` argument of a route that returns `build_conditional_response`.
 NOT_MODIFIED_RESPONSES: dict[int | str, dict[str, Any]] = {
     304: {"description": "If-None-Match holds the current ETag"}
 }
 
 
 @dataclass(frozen=True)
-class _EncodedPayload:
-    version: object
-    etag: str
+class EncodedPayload:
+    digest: str
     body: bytes
     compressed_body: bytes
 
-
-class _PayloadCache:
-    """Holds one version of one payload. Concurrent misses share one load."""
-
-    def __init__(self) -> None:
-        self._lock = asyncio.Lock()
-        self._payload: _EncodedPayload | None = None
-
-    async def get_payload(self, version: object, load_payload: PayloadLoader) -> _EncodedPayload:
-        async with self._lock:
-            if self._payload is None or self._payload.version != version:
-                payload = await load_payload()
-                self._payload = await asyncio.to_thread(_encode_payload, version, payload)
-            return self._payload
+    @property
+    def etag(self) -> str:
+        """Weak, because the compressed and the uncompressed body share it."""
+        return f'W/"{self.digest}"'
 
 
-_caches_by_app: WeakKeyDictionary[FastAPI, dict[str, _PayloadCache]] = WeakKeyDictionary()
+class _CacheEntry(NamedTuple):
+    version: object
+    payload: asyncio.Task[EncodedPayload]
 
 
-async def build_cached_response(
-    request: Request, cache_key: str, version: object, load_payload: PayloadLoader
-) -> Response:
-    """Return the payload with an ETag, or 304 when the client already has it.
+_caches_by_runtime: WeakKeyDictionary[Runtime, dict[PayloadLoader, _CacheEntry]] = (
+    WeakKeyDictionary()
+)
 
-    `load_payload` runs only when `version` differs from the last one seen for `cache_key`. The
-    payload must be the same for every caller, and `version` must change whenever it does.
+
+async def get_cached_payload(
+    runtime: Runtime, load_payload: PayloadLoader, version: object
+) -> EncodedPayload:
+    """Run `load_payload` only if `version` differs from its last one. Concurrent calls share a run.
+
+    The payload must be the same for every caller, and `version` must change whenever it does.
+    The caller must hold no connection, as for `Runtime.read_in_batch`.
     """
-    cache = _caches_by_app.setdefault(request.app, defaultdict(_PayloadCache))[cache_key]
-    payload = await cache.get_payload(version, load_payload)
+    cache = _caches_by_runtime.setdefault(runtime, {})
+    entry = cache.get(load_payload)
+    if entry is None or entry.version != version or _has_failed(entry.payload):
+        task = asyncio.create_task(_load_and_encode_payload(runtime, load_payload))
+        entry = cache[load_payload] = _CacheEntry(version, task)
+    return await asyncio.shield(entry.payload)
+
+
+def build_conditional_response(request: Request, payload: EncodedPayload) -> Response:
+    """Return the payload with an ETag, or 304 when the client already has it."""
     headers = {
-        # Weak, because the compressed and the uncompressed body share it.
-        "ETag": f"W/{payload.etag}",
+        "ETag": payload.etag,
         "Cache-Control": "private, no-cache",
         "Vary": "Accept-Encoding",
     }
-    if payload.etag in request.headers.get("If-None-Match", ""):
+    if payload.digest in request.headers.get("If-None-Match", ""):
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
     if "gzip" in request.headers.get("Accept-Encoding", ""):
         headers["Content-Encoding"] = "gzip"
@@ -72,7 +77,17 @@ async def build_cached_response(
     return Response(payload.body, headers=headers, media_type="application/json")
 
 
-def _encode_payload(version: object, payload: ApiModel) -> _EncodedPayload:
+def _has_failed(task: asyncio.Task[EncodedPayload]) -> bool:
+    return task.done() and task.exception() is not None
+
+
+async def _load_and_encode_payload(runtime: Runtime, load_payload: PayloadLoader) -> EncodedPayload:
+    async with runtime.begin_read() as transaction:
+        payload = await load_payload(transaction)
+    return await asyncio.to_thread(_encode_payload, payload)
+
+
+def _encode_payload(payload: ApiModel) -> EncodedPayload:
     body = payload.model_dump_json().encode()
-    etag = f'"{hashlib.blake2b(body, digest_size=16).hexdigest()}"'
-    return _EncodedPayload(version, etag, body, gzip.compress(body))
+    digest = hashlib.blake2b(body, digest_size=16).hexdigest()
+    return EncodedPayload(digest, body, gzip.compress(body, COMPRESSION_LEVEL))

@@ -6,9 +6,8 @@ from fastapi.responses import HTMLResponse
 from safety_alert.models.content import ContentKind
 from safety_alert.models.walks import WalkState
 from safety_alert.routers.content import build_content_response
-from safety_alert.routers.dependencies import RequestTransaction
+from safety_alert.routers.dependencies import CurrentRuntime, RequestTransaction
 from safety_alert.routers.page_rendering import render_expired_page, render_page, static_files
-from safety_alert.runtime import Transaction
 from safety_alert.schemas.friend_pages import ShareLinkStatus, WalkLinkStatus, WalkTrail
 from safety_alert.schemas.site_plan import SitePlan
 from safety_alert.services import friend_actions, link_status
@@ -39,10 +38,11 @@ async def get_walk_link_trail(transaction: RequestTransaction, token: str) -> Wa
 
 @router.get("/w/{token}/site-plan", response_model=SitePlan)
 async def get_walk_link_site_plan(
-    request: Request, transaction: RequestTransaction, token: str
+    request: Request, runtime: CurrentRuntime, token: str
 ) -> Response:
-    await link_status.get_tracked_walk(transaction, token)
-    return await _build_site_plan_response(request, transaction)
+    async with runtime.begin_read() as transaction:
+        await link_status.get_tracked_walk(transaction, token)
+    return await _build_site_plan_response(request)
 
 
 @router.post("/w/{token}/accept")
@@ -77,13 +77,14 @@ async def get_share_link_status(transaction: RequestTransaction, token: str) -> 
 
 @router.get("/s/{token}/site-plan", response_model=SitePlan)
 async def get_share_link_site_plan(
-    request: Request, transaction: RequestTransaction, token: str
+    request: Request, runtime: CurrentRuntime, token: str
 ) -> Response:
-    await link_status.get_active_share(transaction, token)
-    return await _build_site_plan_response(request, transaction)
+    async with runtime.begin_read() as transaction:
+        await link_status.get_active_share(transaction, token)
+    return await _build_site_plan_response(request)
 
 
-async def _build_site_plan_response(request: Request, transaction: Transaction) -> Response:
-    response = await build_content_response(request, transaction, ContentKind.SITE_PLAN)
+async def _build_site_plan_response(request: Request) -> Response:
+    response = await build_content_response(request, ContentKind.SITE_PLAN)
     response.headers["Cache-Control"] = "no-store"
     return response

@@ -26,6 +26,8 @@ def create_http_app(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         # Both documentation pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
+        # FastAPI would look for an OpenTelemetry provider in each request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     for router in HTTP_ROUTERS:
         app.include_router(router, max_body_size=DEFAULT_MAX_BODY_BYTE_COUNT)

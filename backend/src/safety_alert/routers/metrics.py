@@ -6,13 +6,13 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request, Response
-from fastapi.security import HTTPAuthorizationCredentials
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from prometheus_client import CONTENT_TYPE_LATEST, REGISTRY, Metric, generate_latest
 from prometheus_client.core import GaugeMetricFamily
 from sqlalchemy.exc import SQLAlchemyError
 
 from safety_alert.errors import NotFoundError, UnauthenticatedError
-from safety_alert.routers.dependencies import CurrentRuntime, bearer_scheme
+from safety_alert.routers.dependencies import CurrentRuntime
 from safety_alert.runtime import Runtime
 from safety_alert.services.metrics import collect_site_gauges
 
@@ -30,7 +30,9 @@ class _CollectedMetrics:
 
 async def require_metrics_token(
     runtime: CurrentRuntime,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
 ) -> None:
     expected_token = runtime.settings.metrics_token
     if expected_token is None:

@@ -3,7 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from safety_alert.routers.dependencies import RequestTransaction, UnthrottledEmployee
+from safety_alert.routers.dependencies import (
+    CurrentRuntime,
+    RequestTransaction,
+    UnthrottledEmployee,
+)
 from safety_alert.schemas.panics import (
     PanicCreateRequest,
     PanicDetailsRequest,
@@ -25,10 +29,10 @@ async def create_panic(
 
 @router.get("/current")
 async def get_current_panic(
-    transaction: RequestTransaction, employee: UnthrottledEmployee
+    runtime: CurrentRuntime, employee: UnthrottledEmployee
 ) -> PanicEvent | None:
     """Return the caller's open panic, or null."""
-    return await panics.find_current_panic(transaction, employee.id)
+    return await runtime.read_in_batch(panics.find_current_panics, employee.id)
 
 
 @router.get("/{id}")

@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from safety_alert.routers.dependencies import RequestTransaction, UnthrottledEmployee
+from safety_alert.routers.dependencies import CurrentRuntime, UnthrottledEmployee
 from safety_alert.schemas.pings import PingBatchRequest, PingBatchResponse
 from safety_alert.services import pings
 
@@ -11,8 +11,8 @@ router = APIRouter(tags=["pings"])
 
 @router.post("/pings", status_code=HTTPStatus.CREATED)
 async def create_pings(
-    transaction: RequestTransaction, employee: UnthrottledEmployee, request: PingBatchRequest
+    runtime: CurrentRuntime, employee: UnthrottledEmployee, request: PingBatchRequest
 ) -> PingBatchResponse:
     """Store fixes. For an ended parent the request succeeds, and `parentState` says so."""
-    parent_state = await pings.store_pings(transaction, employee.id, request)
+    parent_state = await pings.store_pings(runtime, employee.id, request)
     return PingBatchResponse(parent_state=parent_state)

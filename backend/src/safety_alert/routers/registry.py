@@ -34,7 +34,8 @@ HTTP_ROUTERS = [
     timers.router,
     tips.router,
     chat.router,
-    health.router,
     metrics.router,
     *CONSOLE_ROUTERS,
+    # FastAPI prepares a router when a request first passes it, so a probe prepares them all.
+    health.router,
 ]

@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Form, Header, Query, UploadFile
+from fastapi import APIRouter, Form, Header, Query, UploadFile
 from fastapi.responses import FileResponse
 from pydantic import Field
 
@@ -10,11 +10,10 @@ from safety_alert.integrations.photo_encoding import MAX_PHOTO_BYTE_COUNT
 from safety_alert.models.accounts import Role
 from safety_alert.rate_limits import RateLimit
 from safety_alert.routers.dependencies import (
-    BearerCredentials,
     CurrentRuntime,
     Employee,
     RequestTransaction,
-    authorize_caller,
+    require_roles,
 )
 from safety_alert.schemas.base import PageQuery
 from safety_alert.schemas.tips import LookupToken, Tip, TipAnswer, TipLookup, TipPage, TipSubmission
@@ -38,17 +37,6 @@ class TipForm(TipSubmission):
     """At most 3 JPEG files, each of at most 5 MiB and 25 megapixels."""
 
 
-async def authorize_submission(
-    runtime: CurrentRuntime,
-    credentials: BearerCredentials,
-) -> Principal:
-    """Like `Employee`, but releases the database connection before the photos are encoded."""
-    async with runtime.begin_read() as transaction:
-        return await authorize_caller(
-            transaction, credentials, Role.EMPLOYEE, rate_limit=SUBMISSION_RATE_LIMIT
-        )
-
-
 @router.post(
     "",
     status_code=HTTPStatus.CREATED,
@@ -57,7 +45,7 @@ async def authorize_submission(
 )
 async def submit_tip(
     runtime: CurrentRuntime,
-    employee: Annotated[Principal, Depends(authorize_submission)],
+    employee: Annotated[Principal, require_roles(Role.EMPLOYEE, rate_limit=SUBMISSION_RATE_LIMIT)],
     form: Annotated[TipForm, Form(media_type="multipart/form-data")],
 ) -> Tip:
     """Store a tip. A repeat of an anonymous tip needs the same `lookupToken`."""

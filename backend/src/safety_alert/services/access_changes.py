@@ -16,8 +16,8 @@ class AccessTopic(StrEnum):
     CHANGED = "access.changed"
 
 
-async def publish_access_change(transaction: Transaction, principal_id: UUID) -> None:
-    await publish_event(transaction, AccessTopic.CHANGED, principal_id)
+def publish_access_change(transaction: Transaction, principal_id: UUID) -> None:
+    publish_event(transaction, AccessTopic.CHANGED, principal_id)
 
 
 async def reload_principals(

@@ -12,7 +12,7 @@ from safety_alert.services.secret_tokens import generate_token, hash_token
 API_KEY_PREFIX = "sak_"
 
 
-async def create_api_key(
+def create_api_key(
     transaction: Transaction, actor: Actor, name: str, role: Role
 ) -> tuple[ApiKeyRow, str]:
     """Return the stored row and the key. Only the key's hash is stored."""
@@ -46,5 +46,5 @@ async def revoke_api_key(transaction: Transaction, actor: Actor, id_or_name: str
     [row] = matches
     row.revoked_at = transaction.now
     record_audit_event(transaction, actor, "api_key.revoked", row.id, {"name": row.name})
-    await publish_access_change(transaction, row.id)
+    publish_access_change(transaction, row.id)
     return row

@@ -1,6 +1,6 @@
 from collections.abc import Mapping
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic_core import to_jsonable_python
 
@@ -31,8 +31,9 @@ def record_audit_event(
     details: Mapping[str, object] | None = None,
 ) -> None:
     """Record `action`, such as `panic.acknowledged`. `details` holds no secret or position."""
-    transaction.session.add(
+    transaction.deferred_writes.add_row(
         AuditEventRow(
+            id=uuid4(),
             at=transaction.now,
             actor_id=actor.id if isinstance(actor, Principal) else None,
             actor_name=actor.name if isinstance(actor, Principal) else actor.value,

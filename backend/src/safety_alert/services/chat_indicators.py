@@ -33,7 +33,7 @@ async def report_user_typing(
 ) -> None:
     thread = await find_open_thread(transaction.session, employee.id)
     if thread is not None:
-        await publish_event(transaction, IndicatorTopic.USER_TYPING, thread.id, employee.id)
+        publish_event(transaction, IndicatorTopic.USER_TYPING, thread.id, employee.id)
 
 
 async def report_dispatcher_typing(
@@ -41,9 +41,7 @@ async def report_dispatcher_typing(
 ) -> None:
     thread = await get_thread(transaction, command.thread_id)
     if thread.state is ChatThreadState.OPEN:
-        await publish_event(
-            transaction, IndicatorTopic.DISPATCHER_TYPING, thread.id, thread.user_id
-        )
+        publish_event(transaction, IndicatorTopic.DISPATCHER_TYPING, thread.id, thread.user_id)
 
 
 async def mark_read_by_user(
@@ -84,4 +82,4 @@ async def _mark_read(
     rows = await mark_messages_read(transaction.session, reader_role, last_message, read_at)
     newest_row_by_thread = {row.thread_id: row for row in rows}
     for row in newest_row_by_thread.values():
-        await publish_event(transaction, IndicatorTopic.READ, row.id, row.user_id)
+        publish_event(transaction, IndicatorTopic.READ, row.id, row.user_id)

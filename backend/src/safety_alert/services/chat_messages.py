@@ -61,7 +61,7 @@ async def send_dispatcher_message(
         data=PushData(kind="chat", id=thread.id),
         sound="default",
     )
-    await enqueue_user_push(transaction, thread.user_id, push)
+    enqueue_user_push(transaction, thread.user_id, push)
     return await _append_message(transaction, thread, dispatcher, role, command)
 
 
@@ -123,5 +123,5 @@ async def _append_message(
     )
     transaction.session.add(row)
     thread.last_activity_at = row.sent_at
-    await publish_event(transaction, MessageTopic.SENT, row.id, thread.user_id)
+    publish_event(transaction, MessageTopic.SENT, row.id, thread.user_id)
     return ChatMessage.model_validate(row)

@@ -55,7 +55,7 @@ async def create_thread(transaction: Transaction, user_id: UUID) -> ChatThreadRo
     )
     transaction.session.add(row)
     await transaction.session.flush()
-    await publish_event(transaction, ThreadTopic.CHANGED, row.id, user_id)
+    publish_event(transaction, ThreadTopic.CHANGED, row.id, user_id)
     return row
 
 
@@ -80,7 +80,7 @@ async def close_thread(
         row.state = ChatThreadState.CLOSED
         row.closed_at = transaction.now
         record_audit_event(transaction, dispatcher, "thread.closed", thread_id)
-        await publish_event(transaction, ThreadTopic.CHANGED, thread_id, row.user_id)
+        publish_event(transaction, ThreadTopic.CHANGED, thread_id, row.user_id)
     return await get_console_thread(transaction, thread_id)
 
 

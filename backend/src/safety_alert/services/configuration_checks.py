@@ -13,7 +13,7 @@ from safety_alert.integrations.push_gateway import build_gateway_url
 from safety_alert.integrations.smtp import create_smtp_client, get_sender
 from safety_alert.models.deliveries import WebhookEventType
 from safety_alert.repositories.site import get_site
-from safety_alert.repositories.webhooks import list_subscribed_webhook_ids
+from safety_alert.repositories.webhooks import list_webhooks
 from safety_alert.runtime import Transaction
 
 # gorush reports failed tokens only with these values.
@@ -58,13 +58,14 @@ async def list_site_warnings(transaction: Transaction) -> list[str]:
     settings = transaction.settings
     site = await get_site(transaction.session)
     has_on_call_mail = bool(site.on_call_emails) and settings.smtp_url is not None
-    escalation_webhook_ids = await list_subscribed_webhook_ids(
-        transaction.session, WebhookEventType.PANIC_ESCALATED
+    has_escalation_webhook = any(
+        WebhookEventType.PANIC_ESCALATED in webhook.event_types
+        for webhook in await list_webhooks(transaction.session)
     )
     warnings = []
     if site.security_phone is None:
         warnings.append("securityPhone is not set, so the app cannot offer Call security")
-    if not has_on_call_mail and not escalation_webhook_ids:
+    if not has_on_call_mail and not has_escalation_webhook:
         warnings.append(
             "an unacknowledged panic escalates to nobody;"
             " set SMTP_URL and onCallEmails, or add a panic.escalated webhook"

@@ -1,5 +1,6 @@
 """Reads published content."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from safety_alert.errors import NotFoundError
@@ -26,8 +27,11 @@ from safety_alert.search_text import split_search_words
 MAX_PLACE_COUNT = 50
 
 
-async def get_content_version(transaction: Transaction, kind: ContentKind) -> UUID | None:
-    return await repository.get_content_version(transaction.session, kind)
+async def list_content_versions(
+    transaction: Transaction, kinds: Sequence[ContentKind]
+) -> list[UUID | None]:
+    versions = await repository.map_content_versions(transaction.session)
+    return [versions.get(kind) for kind in kinds]
 
 
 async def list_contacts(transaction: Transaction) -> EmergencyContactList:

@@ -43,7 +43,7 @@ async def retry_delivery(transaction: Transaction, actor: Actor, delivery_id: UU
     row.state = DeliveryState.PENDING
     row.next_attempt_at = transaction.now
     record_audit_event(transaction, actor, "delivery.retried", row.id)
-    await publish_event(transaction, DeliveryTopic.CHANGED, row.id)
+    publish_event(transaction, DeliveryTopic.CHANGED, row.id)
     return Delivery.model_validate(row)
 
 

@@ -15,7 +15,12 @@ from safety_alert.integrations.smtp import send_mail
 from safety_alert.integrations.webhooks import send_webhook
 from safety_alert.models.deliveries import DeliveryChannel, DeliveryState
 from safety_alert.redaction import describe_exception
-from safety_alert.repositories.deliveries import Attempt, lock_delivery, start_attempt
+from safety_alert.repositories.deliveries import (
+    Attempt,
+    has_waiting_delivery,
+    lock_delivery,
+    start_attempt,
+)
 from safety_alert.repositories.push_recipients import delete_device_tokens
 from safety_alert.repositories.webhooks import get_webhook
 from safety_alert.runtime import Runtime, Transaction
@@ -102,8 +107,9 @@ async def _record_result(
         row.next_attempt_at += duration + backoff
         if result.is_permanent:
             row.state = DeliveryState.FAILED
-    # The next row with this concurrency key can be leased now.
-    await publish_event(transaction, DeliveryTopic.CHANGED, row.id)
+    # Every server process reacts to the event, so it is sent only if a row can take this lease.
+    if await has_waiting_delivery(transaction.session, row.concurrency_key):
+        publish_event(transaction, DeliveryTopic.CHANGED, row.id)
     logger.log(
         logging.INFO if result.error is None else logging.WARNING,
         "delivery attempt",

@@ -5,10 +5,7 @@ from uuid import UUID
 
 from pydantic import BaseModel
 
-from safety_alert.repositories.events import notify_channel
 from safety_alert.runtime import Transaction
-
-EVENT_CHANNEL = "safety_alert_events"
 
 
 class RecordEvent(BaseModel):
@@ -20,8 +17,8 @@ class RecordEvent(BaseModel):
     user_id: UUID | None = None
 
 
-async def publish_event(
+def publish_event(
     transaction: Transaction, topic: StrEnum, record_id: UUID, user_id: UUID | None = None
 ) -> None:
     event = RecordEvent(topic=topic.value, record_id=record_id, user_id=user_id)
-    await notify_channel(transaction.session, EVENT_CHANNEL, event.model_dump_json())
+    transaction.deferred_writes.add_notification(event.model_dump_json())

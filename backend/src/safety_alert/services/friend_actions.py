@@ -2,6 +2,7 @@
 
 from safety_alert.models.panics import TriggerSource
 from safety_alert.models.walks import WalkRow, WalkState
+from safety_alert.repositories.panics import find_open_panic
 from safety_alert.runtime import Transaction
 from safety_alert.schemas.friend_pages import WalkLinkStatus
 from safety_alert.schemas.outbox import PushContent, PushData
@@ -22,18 +23,18 @@ async def answer_invitation(
 ) -> WalkLinkStatus:
     walk = await _lock_linked_walk(transaction, token)
     if walk.state is not answer:
-        await change_walk_state(transaction, walk, answer)
+        change_walk_state(transaction, walk, answer)
         title, body = ANSWER_PUSH_TEXTS[answer]
         data = PushData(kind="walk", id=walk.id)
         content = PushContent(title=title, body=body, data=data, sound="default")
-        await enqueue_user_push(transaction, walk.user_id, content)
+        enqueue_user_push(transaction, walk.user_id, content)
     return await build_walk_status(transaction, walk)
 
 
 async def alert_security(transaction: Transaction, token: str) -> WalkLinkStatus:
     walk = await _lock_linked_walk(transaction, token)
     if walk.state is not WalkState.ALERTED:
-        await change_walk_state(transaction, walk, WalkState.ALERTED)
+        change_walk_state(transaction, walk, WalkState.ALERTED)
         trigger = Trigger(
             user_id=walk.user_id,
             actor=SystemActor.FRIEND,
@@ -41,7 +42,8 @@ async def alert_security(transaction: Transaction, token: str) -> WalkLinkStatus
             at=transaction.now,
             note=f"Walking to {walk.dest_label}. Friend: {walk.friend_contact}",
         )
-        await raise_panic(transaction, trigger)
+        open_panic = await find_open_panic(transaction.session, walk.user_id)
+        await raise_panic(transaction, trigger, open_panic, walk)
     return await build_walk_status(transaction, walk)
 
 

@@ -58,10 +58,10 @@ def _build_alerting_push(notification: NotificationRow, title: str, body: str) -
 async def _enqueue_messages(
     transaction: Transaction, notification: NotificationRow, push: PushContent
 ) -> None:
-    await enqueue_broadcast_push(transaction, push)
+    enqueue_broadcast_push(transaction, push)
     if notification.has_been_emergency:
         mail = await _build_mail(transaction, notification, push)
-        await enqueue_broadcast_mail(transaction, mail)
+        enqueue_broadcast_mail(transaction, mail)
 
 
 async def _build_mail(

@@ -137,7 +137,7 @@ async def report_expired_notifications(transaction: Transaction) -> None:
     for row in await repository.claim_expired_notifications(transaction.session, transaction.now):
         row.is_expiry_reported = True
         record_audit_event(transaction, SystemActor.SCHEDULER, "alert.expired", row.id)
-        await enqueue_webhooks(
+        enqueue_webhooks(
             transaction, WebhookEventType.ALERT_ENDED, Notification.model_validate(row)
         )
 
@@ -174,8 +174,8 @@ async def _report_change(
     notification = Notification.model_validate(row)
     details = {"version": row.version, "severity": row.severity, "drill": row.drill}
     record_audit_event(transaction, publisher, event_type.value, row.id, details)
-    await enqueue_webhooks(transaction, event_type, notification)
+    enqueue_webhooks(transaction, event_type, notification)
     await repository.replace_feed_revision(transaction.session)
     topic = NotificationTopic.PUBLISHED if row.version == 1 else NotificationTopic.CHANGED
-    await publish_event(transaction, topic, row.id)
+    publish_event(transaction, topic, row.id)
     return notification

@@ -9,10 +9,17 @@ from uuid import UUID, uuid4
 from pydantic_core import to_jsonable_python
 
 from safety_alert.batches import split_into_batches
-from safety_alert.models.deliveries import DeliveryChannel, DeliveryRow, WebhookEventType
+from safety_alert.deferred_writes import InsertBuilder
+from safety_alert.json_rows import build_row_insert
+from safety_alert.models.deliveries import (
+    DeliveryChannel,
+    DeliveryRow,
+    DeliveryState,
+    WebhookEventType,
+)
 from safety_alert.repositories.notification_recipients import list_emails_without_device
 from safety_alert.repositories.site import get_site
-from safety_alert.repositories.webhooks import list_subscribed_webhook_ids
+from safety_alert.repositories.webhooks import build_subscriber_insert
 from safety_alert.runtime import Transaction
 from safety_alert.schemas.base import ApiModel
 from safety_alert.schemas.outbox import MailContent, MailPayload, PushContent, PushPayload
@@ -34,64 +41,65 @@ class DeliveryTopic(StrEnum):
     CHANGED = "delivery.changed"
 
 
-async def enqueue_webhooks(
+def enqueue_webhooks(
     transaction: Transaction, event_type: WebhookEventType, data: ApiModel
 ) -> None:
     payload = {"type": event_type, "timestamp": transaction.now, "data": data}
-    rows = [
-        _build_row(transaction, DeliveryChannel.WEBHOOK, event_type, payload, webhook_id)
-        for webhook_id in await list_subscribed_webhook_ids(transaction.session, event_type)
-    ]
-    await add_deliveries(transaction, rows)
+    template = _build_row(transaction, DeliveryChannel.WEBHOOK, event_type, payload)
+    add_deliveries(transaction, [template], build_subscriber_insert)
 
 
-async def enqueue_mail(
-    transaction: Transaction, recipients: Iterable[str], content: MailContent
-) -> None:
-    await _enqueue_mail_batches(transaction, "bulk", recipients, content)
+def enqueue_mail(transaction: Transaction, recipients: Iterable[str], content: MailContent) -> None:
+    _enqueue_mail_batches(transaction, "bulk", recipients, content)
 
 
-async def enqueue_broadcast_mail(transaction: Transaction, content: MailContent) -> None:
+def enqueue_broadcast_mail(transaction: Transaction, content: MailContent) -> None:
     """Add one row for everyone whom no push reaches. Listing them here would delay the alert."""
     if transaction.settings.smtp_url is not None:
         row = _build_row(transaction, DeliveryChannel.MAIL, BROADCAST_MAIL_KIND, content)
-        await add_deliveries(transaction, [row])
+        add_deliveries(transaction, [row])
 
 
 async def split_broadcast_mail(transaction: Transaction, row: DeliveryRow) -> None:
     """Replace `row` with one delivery per batch of recipients."""
     recipients = await list_emails_without_device(transaction.session)
     await transaction.session.delete(row)
-    await enqueue_mail(transaction, recipients, MailContent.model_validate(row.payload))
+    enqueue_mail(transaction, recipients, MailContent.model_validate(row.payload))
 
 
 async def enqueue_on_call_mail(transaction: Transaction, content: MailContent) -> None:
     site = await get_site(transaction.session)
-    await _enqueue_mail_batches(transaction, "onCall", site.on_call_emails, content)
+    _enqueue_mail_batches(transaction, "onCall", site.on_call_emails, content)
 
 
-async def enqueue_user_push(transaction: Transaction, user_id: UUID, content: PushContent) -> None:
-    await _enqueue_push(transaction, PushPayload(user_id=user_id, content=content))
+def enqueue_user_push(transaction: Transaction, user_id: UUID, content: PushContent) -> None:
+    _enqueue_push(transaction, PushPayload(user_id=user_id, content=content))
 
 
-async def enqueue_broadcast_push(transaction: Transaction, content: PushContent) -> None:
+def enqueue_broadcast_push(transaction: Transaction, content: PushContent) -> None:
     """Add one row whatever the number of devices. The worker divides it into batches."""
-    await _enqueue_push(transaction, PushPayload(user_id=None, content=content))
+    _enqueue_push(transaction, PushPayload(user_id=None, content=content))
 
 
-async def add_deliveries(transaction: Transaction, rows: Sequence[DeliveryRow]) -> None:
+def add_deliveries(
+    transaction: Transaction,
+    rows: Sequence[DeliveryRow],
+    build_insert: InsertBuilder = build_row_insert,
+) -> None:
+    for row in rows:
+        row.state, row.attempt_count = DeliveryState.PENDING, 0
+        transaction.deferred_writes.add_row(row, build_insert)
     if rows:
-        transaction.session.add_all(rows)
-        await publish_event(transaction, DeliveryTopic.CHANGED, rows[0].id)
+        publish_event(transaction, DeliveryTopic.CHANGED, rows[0].id)
 
 
-async def _enqueue_push(transaction: Transaction, payload: PushPayload) -> None:
+def _enqueue_push(transaction: Transaction, payload: PushPayload) -> None:
     if transaction.settings.push_gateway_url is not None:
         row = _build_row(transaction, DeliveryChannel.PUSH, payload.content.data.kind, payload)
-        await add_deliveries(transaction, [row])
+        add_deliveries(transaction, [row])
 
 
-async def _enqueue_mail_batches(
+def _enqueue_mail_batches(
     transaction: Transaction, kind: str, recipients: Iterable[str], content: MailContent
 ) -> None:
     if transaction.settings.smtp_url is not None:
@@ -100,7 +108,7 @@ async def _enqueue_mail_batches(
             for batch in _batch_recipients(recipients)
         ]
         rows = [_build_row(transaction, DeliveryChannel.MAIL, kind, item) for item in payloads]
-        await add_deliveries(transaction, rows)
+        add_deliveries(transaction, rows)
 
 
 def _batch_recipients(recipients: Iterable[str]) -> list[list[str]]:
@@ -116,18 +124,13 @@ def _batch_recipients(recipients: Iterable[str]) -> list[list[str]]:
 
 
 def _build_row(
-    transaction: Transaction,
-    channel: DeliveryChannel,
-    kind: str,
-    payload: object,
-    webhook_id: UUID | None = None,
+    transaction: Transaction, channel: DeliveryChannel, kind: str, payload: object
 ) -> DeliveryRow:
     return DeliveryRow(
         id=uuid4(),
         channel=channel,
         kind=str(kind),
-        concurrency_key=f"{channel}:{webhook_id or kind}",
-        webhook_id=webhook_id,
+        concurrency_key=f"{channel}:{kind}",
         payload=to_jsonable_python(payload),
         next_attempt_at=transaction.now,
         expires_at=transaction.now + DELIVERY_LIFETIMES[channel],

@@ -46,8 +46,8 @@ async def acknowledge_panic(
 ) -> ConsolePanicEvent:
     panic = await _lock_panic(transaction, panic_id)
     if panic.state is not PanicState.ACKNOWLEDGED:
-        await mark_acknowledged(transaction, dispatcher, panic)
-        await send_panic_push(
+        mark_acknowledged(transaction, dispatcher, panic)
+        send_panic_push(
             transaction, panic, "Security has seen your alert", "A dispatcher acknowledged it."
         )
     return await _disclose_panic(transaction, dispatcher, panic)
@@ -59,7 +59,7 @@ async def resolve_panic(
     panic = await _lock_panic(transaction, panic_id)
     if panic.resolved_at is None:
         await mark_resolved(transaction, dispatcher, panic, PanicResolver.DISPATCH, transaction.now)
-        await send_panic_push(
+        send_panic_push(
             transaction, panic, "Security closed your alert", "Press Panic if you still need help."
         )
     return await _disclose_panic(transaction, dispatcher, panic)
@@ -75,8 +75,8 @@ async def _get_panic(transaction: Transaction, panic_id: UUID) -> PanicRow:
 async def _lock_panic(transaction: Transaction, panic_id: UUID) -> PanicRow:
     panic = await _get_panic(transaction, panic_id)
     await lock_user_and_walk(transaction, panic.user_id)
-    await transaction.session.refresh(panic)
-    return panic
+    # The panic can have changed while this transaction waited for the lock.
+    return await _get_panic(transaction, panic_id)
 
 
 async def _disclose_panic(

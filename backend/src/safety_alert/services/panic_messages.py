@@ -22,10 +22,10 @@ TRIGGER_LABELS = {
 }
 
 
-async def send_panic_webhook(
+def send_panic_webhook(
     transaction: Transaction, panic: PanicRow, event_type: WebhookEventType
 ) -> None:
-    await enqueue_webhooks(transaction, event_type, _build_outbox_record(transaction, panic))
+    enqueue_webhooks(transaction, event_type, _build_outbox_record(transaction, panic))
 
 
 async def send_panic_mail(transaction: Transaction, panic: PanicRow, subject_prefix: str) -> None:
@@ -37,10 +37,10 @@ async def send_panic_mail(transaction: Transaction, panic: PanicRow, subject_pre
     await enqueue_on_call_mail(transaction, MailContent(subject=subject, body=body))
 
 
-async def send_panic_push(transaction: Transaction, panic: PanicRow, title: str, body: str) -> None:
+def send_panic_push(transaction: Transaction, panic: PanicRow, title: str, body: str) -> None:
     """The push is silent, because sound reveals a person who is hiding."""
     data = PushData(kind="panic", id=panic.id)
-    await enqueue_user_push(
+    enqueue_user_push(
         transaction, panic.user_id, PushContent(title=title, body=body, data=data, sound="none")
     )
 

@@ -35,14 +35,14 @@ async def compute_escalation_time(transaction: Transaction) -> datetime:
     return transaction.now + timedelta(seconds=site.escalation_seconds)
 
 
-async def mark_acknowledged(transaction: Transaction, actor: Principal, panic: PanicRow) -> None:
+def mark_acknowledged(transaction: Transaction, actor: Principal, panic: PanicRow) -> None:
     require_transition(PANIC_TRANSITIONS, panic.state, PanicState.ACKNOWLEDGED)
     panic.state = PanicState.ACKNOWLEDGED
     panic.acknowledged_at = transaction.now
     panic.next_escalation_at = None
     record_audit_event(transaction, actor, "panic.acknowledged", panic.id)
-    await publish_event(transaction, PanicTopic.ACKNOWLEDGED, panic.id, panic.user_id)
-    await send_panic_webhook(transaction, panic, WebhookEventType.PANIC_ACKNOWLEDGED)
+    publish_event(transaction, PanicTopic.ACKNOWLEDGED, panic.id, panic.user_id)
+    send_panic_webhook(transaction, panic, WebhookEventType.PANIC_ACKNOWLEDGED)
 
 
 async def reset_acknowledgement(transaction: Transaction, panic: PanicRow) -> None:
@@ -66,12 +66,12 @@ async def mark_resolved(
     panic.resolved_by = resolver
     panic.next_escalation_at = None
     record_audit_event(transaction, actor, "panic.resolved", panic.id, {"resolvedBy": resolver})
-    await publish_event(transaction, PanicTopic.UPDATED, panic.id, panic.user_id)
-    await send_panic_webhook(transaction, panic, WebhookEventType.PANIC_RESOLVED)
+    publish_event(transaction, PanicTopic.UPDATED, panic.id, panic.user_id)
+    send_panic_webhook(transaction, panic, WebhookEventType.PANIC_RESOLVED)
 
     walk = await find_open_walk(transaction.session, panic.user_id, transaction.now)
     if walk is not None and walk.state is WalkState.ALERTED:
-        await change_walk_state(transaction, walk, WalkState.ENDED)
+        change_walk_state(transaction, walk, WalkState.ENDED)
 
 
 async def escalate_unacknowledged_panics(transaction: Transaction) -> None:
@@ -80,6 +80,6 @@ async def escalate_unacknowledged_panics(transaction: Transaction) -> None:
         panic.next_escalation_at = await compute_escalation_time(transaction)
         panic.escalated_at = panic.escalated_at or transaction.now
         record_audit_event(transaction, SystemActor.SCHEDULER, "panic.escalated", panic.id)
-        await publish_event(transaction, PanicTopic.UPDATED, panic.id, panic.user_id)
-        await send_panic_webhook(transaction, panic, WebhookEventType.PANIC_ESCALATED)
+        publish_event(transaction, PanicTopic.UPDATED, panic.id, panic.user_id)
+        send_panic_webhook(transaction, panic, WebhookEventType.PANIC_ESCALATED)
         await send_panic_mail(transaction, panic, "Unanswered panic")

@@ -1,10 +1,17 @@
 """What an employee does with their own panic."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from safety_alert.errors import InvalidTransitionError
 from safety_alert.models.panics import PanicResolver, PanicRow, TriggerSource
-from safety_alert.repositories.panics import find_open_panic, find_panic
+from safety_alert.models.walks import WalkRow
+from safety_alert.repositories.panics import (
+    find_open_panic,
+    find_panic,
+    find_panics_for_press,
+    list_open_panics,
+)
 from safety_alert.runtime import Transaction
 from safety_alert.schemas.panics import (
     PanicCreateRequest,
@@ -20,8 +27,8 @@ from safety_alert.services.ownership import require_owner, require_same_creator
 from safety_alert.services.panic_states import PanicTopic, mark_resolved
 from safety_alert.services.panic_triggers import (
     Trigger,
+    add_trigger,
     raise_panic,
-    record_trigger,
     store_cancelled_panic,
 )
 from safety_alert.services.principals import Principal
@@ -31,10 +38,10 @@ from safety_alert.services.walk_states import lock_user_and_walk
 async def create_panic(
     transaction: Transaction, employee: Principal, request: PanicCreateRequest
 ) -> PanicEvent:
-    await lock_user_and_walk(transaction, employee.id)
-    panic = await find_panic(transaction.session, request.id)
+    walk = await lock_user_and_walk(transaction, employee.id)
+    panic, open_panic = await find_panics_for_press(transaction.session, request.id, employee.id)
     if panic is None:
-        panic = await _store_press(transaction, employee, request)
+        panic = await _store_press(transaction, employee, request, open_panic, walk)
     require_same_creator(panic, employee.id, request.id)
     if request.ended_at is not None:
         await _resolve_unless_triggered_later(transaction, employee, panic, request.id, request)
@@ -58,7 +65,7 @@ async def update_details(
     if panic.resolved_at is not None:
         raise InvalidTransitionError(f"details cannot change in state {panic.state}")
     panic.details = request.model_dump()
-    await publish_event(transaction, PanicTopic.UPDATED, panic.id, user_id)
+    publish_event(transaction, PanicTopic.UPDATED, panic.id, user_id)
     return PanicEvent.model_validate(panic)
 
 
@@ -66,9 +73,12 @@ async def get_panic(transaction: Transaction, user_id: UUID, panic_id: UUID) -> 
     return PanicEvent.model_validate(await _get_own_panic(transaction, user_id, panic_id))
 
 
-async def find_current_panic(transaction: Transaction, user_id: UUID) -> PanicEvent | None:
-    panic = await find_open_panic(transaction.session, user_id)
-    return None if panic is None else PanicEvent.model_validate(panic)
+async def find_current_panics(
+    transaction: Transaction, user_ids: Sequence[UUID]
+) -> list[PanicEvent | None]:
+    rows = await list_open_panics(transaction.session, user_ids)
+    panics = {row.user_id: PanicEvent.model_validate(row) for row in rows}
+    return [panics.get(user_id) for user_id in user_ids]
 
 
 async def has_open_panic(transaction: Transaction, user_id: UUID) -> bool:
@@ -80,18 +90,21 @@ async def _get_own_panic(transaction: Transaction, user_id: UUID, panic_id: UUID
 
 
 async def _store_press(
-    transaction: Transaction, employee: Principal, request: PanicCreateRequest
+    transaction: Transaction,
+    employee: Principal,
+    request: PanicCreateRequest,
+    open_panic: PanicRow | None,
+    walk: WalkRow | None,
 ) -> PanicRow:
     clock = DeviceClock(request.sent_at, transaction.now)
     trigger = _build_trigger(employee, request, clock)
     if request.ended_at is None:
-        return await raise_panic(transaction, trigger)
-    panic = await find_open_panic(transaction.session, employee.id)
-    if panic is None:
+        return await raise_panic(transaction, trigger, open_panic, walk)
+    if open_panic is None:
         ended_at = clock.correct_time(request.ended_at)
         return await store_cancelled_panic(transaction, trigger, ended_at)
-    await record_trigger(transaction, panic, trigger)
-    return panic
+    await add_trigger(transaction, open_panic, trigger)
+    return open_panic
 
 
 def _build_trigger(employee: Principal, request: PanicCreateRequest, clock: DeviceClock) -> Trigger:

@@ -39,5 +39,5 @@ async def report_presence(
         )
     status = await get_dispatch_status(transaction)
     if status != previous_status:
-        await publish_event(transaction, PresenceTopic.CHANGED, process_id)
+        publish_event(transaction, PresenceTopic.CHANGED, process_id)
     return status

@@ -38,7 +38,7 @@ async def split_broadcast(transaction: Transaction, row: DeliveryRow) -> None:
         for batch in split_into_batches(tokens, BROADCAST_BATCH_SIZE)
     ]
     await transaction.session.delete(row)
-    await add_deliveries(transaction, batch_rows)
+    add_deliveries(transaction, batch_rows)
 
 
 async def load_notifications(transaction: Transaction, row: DeliveryRow) -> list[Notification]:

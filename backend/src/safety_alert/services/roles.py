@@ -14,7 +14,7 @@ async def grant_role(
     if role not in user.granted_roles:
         user.granted_roles = [*user.granted_roles, role.value]
         record_audit_event(transaction, actor, "role.granted", user.id, {"role": role})
-        await publish_access_change(transaction, user.id)
+        publish_access_change(transaction, user.id)
     return user
 
 
@@ -30,18 +30,18 @@ async def revoke_role(
         user.granted_roles = [name for name in user.granted_roles if name != role]
         user.group_roles = [name for name in user.group_roles if name != role]
         record_audit_event(transaction, actor, "role.revoked", user.id, {"role": role})
-        await publish_access_change(transaction, user.id)
+        publish_access_change(transaction, user.id)
     return user
 
 
-async def set_group_roles(transaction: Transaction, user: UserRow, roles: list[str]) -> None:
+def set_group_roles(transaction: Transaction, user: UserRow, roles: list[str]) -> None:
     if roles == user.group_roles:
         return
     user.group_roles = roles
     record_audit_event(
         transaction, SystemActor.IDENTITY_PROVIDER, "role.synchronized", user.id, {"roles": roles}
     )
-    await publish_access_change(transaction, user.id)
+    publish_access_change(transaction, user.id)
 
 
 async def _lock_role_holder(transaction: Transaction, id_or_email: str, role: Role) -> UserRow:

@@ -1,4 +1,5 @@
 import hmac
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -8,7 +9,7 @@ from safety_alert.models.accounts import UserSessionRow
 from safety_alert.rate_limits import RateLimit
 from safety_alert.repositories import sessions
 from safety_alert.repositories.users import lock_user
-from safety_alert.runtime import Transaction
+from safety_alert.runtime import Runtime, Transaction
 from safety_alert.schemas.accounts import TokenPair
 from safety_alert.services.access_changes import publish_access_change
 from safety_alert.services.access_tokens import issue_access_token
@@ -21,21 +22,18 @@ EXPIRY_BATCH_SIZE = 500
 REFRESH_RATE_LIMIT = RateLimit("refreshes", per_minute=120)
 
 
-async def start_session(transaction: Transaction, user_id: UUID) -> TokenPair:
+def start_session(transaction: Transaction, user_id: UUID) -> TokenPair:
     row = UserSessionRow(id=uuid4(), user_id=user_id)
     transaction.session.add(row)
     return _issue_tokens(transaction, row, generate_token())
 
 
-async def refresh_session(transaction: Transaction, refresh_token: str) -> TokenPair:
+async def refresh_session(runtime: Runtime, refresh_token: str) -> TokenPair:
     """Rotate the tokens. `refresh_token` stays valid until its successor is used."""
-    token_hash = hash_token(refresh_token)
-    row = await sessions.lock_session_by_token(transaction.session, token_hash)
-    if row is None or row.expires_at <= transaction.now:
+    tokens = await runtime.write_in_batch(_refresh_sessions, refresh_token)
+    if tokens is None:
         raise UnauthenticatedError("refreshToken: is unknown, superseded or expired")
-    transaction.rate_limiter.record_use(REFRESH_RATE_LIMIT, row.id)
-    row.previous_token_hash = token_hash
-    return _issue_tokens(transaction, row, _derive_successor(transaction.settings, refresh_token))
+    return tokens
 
 
 async def end_session(transaction: Transaction, refresh_token: str) -> None:
@@ -47,7 +45,7 @@ async def end_session(transaction: Transaction, refresh_token: str) -> None:
     await lock_user(transaction.session, row.user_id)
     await sessions.delete_session(transaction.session, row.id)
     await revoke_user_shares(transaction, row.user_id)
-    await publish_access_change(transaction, row.user_id)
+    publish_access_change(transaction, row.user_id)
 
 
 async def delete_expired_sessions(transaction: Transaction) -> None:
@@ -55,7 +53,32 @@ async def delete_expired_sessions(transaction: Transaction) -> None:
         transaction.session, transaction.now, EXPIRY_BATCH_SIZE
     )
     for user_id in user_ids:
-        await publish_access_change(transaction, user_id)
+        publish_access_change(transaction, user_id)
+
+
+async def _refresh_sessions(
+    transaction: Transaction, refresh_tokens: Sequence[str]
+) -> list[TokenPair | None]:
+    token_hashes = [hash_token(token) for token in refresh_tokens]
+    rows = await sessions.lock_sessions_by_token(transaction.session, token_hashes)
+    return [
+        _rotate_tokens(transaction, rows.get(token_hash), token)
+        for token, token_hash in zip(refresh_tokens, token_hashes, strict=True)
+    ]
+
+
+def _rotate_tokens(
+    transaction: Transaction, row: UserSessionRow | None, refresh_token: str
+) -> TokenPair | None:
+    if row is None or row.expires_at <= transaction.now:
+        return None
+    token_hash = hash_token(refresh_token)
+    # An earlier token of the same batch may have superseded this one.
+    if token_hash not in {row.refresh_token_hash, row.previous_token_hash}:
+        return None
+    transaction.rate_limiter.record_use(REFRESH_RATE_LIMIT, row.id)
+    row.previous_token_hash = token_hash
+    return _issue_tokens(transaction, row, _derive_successor(transaction.settings, refresh_token))
 
 
 def _issue_tokens(transaction: Transaction, row: UserSessionRow, refresh_token: str) -> TokenPair:

@@ -49,8 +49,8 @@ async def sign_in_user(
     user = await _store_profile(transaction, claims)
     if user.deactivated_at is not None:
         raise ForbiddenError("user is deactivated", code="account_deactivated")
-    await set_group_roles(transaction, user, identity_claims.read_group_roles(settings, claims))
-    tokens = await start_session(transaction, user.id)
+    set_group_roles(transaction, user, identity_claims.read_group_roles(settings, claims))
+    tokens = start_session(transaction, user.id)
     return SessionResponse(
         access_token=tokens.access_token,
         refresh_token=tokens.refresh_token,

@@ -8,6 +8,7 @@ from safety_alert.errors import ConflictError, InvalidInputError, InvalidTransit
 from safety_alert.models.panics import TriggerSource
 from safety_alert.models.timers import TimerRow, TimerState
 from safety_alert.repositories import timers
+from safety_alert.repositories.panics import find_open_panic
 from safety_alert.repositories.users import lock_user
 from safety_alert.runtime import Transaction
 from safety_alert.schemas.accounts import UserSummary
@@ -50,7 +51,7 @@ async def start_timer(
         expires_at=transaction.now + timedelta(minutes=request.duration_minutes),
     )
     transaction.session.add(timer)
-    await publish_event(transaction, TimerTopic.UPDATED, timer.id, user_id)
+    publish_event(transaction, TimerTopic.UPDATED, timer.id, user_id)
     return build_timer(timer, transaction.now)
 
 
@@ -70,7 +71,7 @@ async def extend_timer(
             )
         timer.expires_at = expires_at
         timer.extension_ids = [*timer.extension_ids, request.id]
-        await publish_event(transaction, TimerTopic.UPDATED, timer.id, user_id)
+        publish_event(transaction, TimerTopic.UPDATED, timer.id, user_id)
     return build_timer(timer, transaction.now)
 
 
@@ -81,7 +82,7 @@ async def cancel_timer(transaction: Transaction, user_id: UUID, timer_id: UUID) 
         _require_running(timer, transaction.now)
         timer.state = TimerState.CANCELLED
         timer.ended_at = transaction.now
-        await publish_event(transaction, TimerTopic.UPDATED, timer.id, user_id)
+        publish_event(transaction, TimerTopic.UPDATED, timer.id, user_id)
     return build_timer(timer, transaction.now)
 
 
@@ -122,7 +123,8 @@ def build_console_timer(timer: TimerRow, now: datetime) -> ConsoleSafetyTimer:
 
 
 async def _expire_timer(transaction: Transaction, timer: TimerRow) -> None:
-    await lock_user_and_walk(transaction, timer.user_id)
+    walk = await lock_user_and_walk(transaction, timer.user_id)
+    open_panic = await find_open_panic(transaction.session, timer.user_id)
     timer.state = TimerState.EXPIRED
     timer.ended_at = timer.expires_at
     trigger = Trigger(
@@ -132,8 +134,8 @@ async def _expire_timer(transaction: Transaction, timer: TimerRow) -> None:
         at=timer.expires_at,
         note=timer.note or None,
     )
-    timer.panic_id = (await raise_panic(transaction, trigger)).id
-    await publish_event(transaction, TimerTopic.UPDATED, timer.id, timer.user_id)
+    timer.panic_id = (await raise_panic(transaction, trigger, open_panic, walk)).id
+    publish_event(transaction, TimerTopic.UPDATED, timer.id, timer.user_id)
 
 
 def _is_overdue(timer: TimerRow, now: datetime) -> bool:

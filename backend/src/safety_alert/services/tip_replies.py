@@ -33,7 +33,7 @@ async def ask_question(
             data=PushData(kind="tip", id=tip_id),
             sound="default",
         )
-        await enqueue_user_push(transaction, row.user_id, push)
+        enqueue_user_push(transaction, row.user_id, push)
     return tips.build_console_tip(row)
 
 
@@ -67,4 +67,4 @@ async def _append_reply(
     row.replies.append(
         TipReplyRow(id=reply_id, sender_role=sender_role, text=text, sent_at=sent_at)
     )
-    await tips.publish_tip_update(transaction, row)
+    tips.publish_tip_update(transaction, row)

@@ -107,8 +107,8 @@ async def _reserve_lookup_token(transaction: Transaction, lookup_token: str) -> 
 
 
 async def _notify_staff(transaction: Transaction, row: TipRow) -> None:
-    await publish_event(transaction, TipTopic.CREATED, row.id, row.user_id)
-    await enqueue_webhooks(transaction, WebhookEventType.TIP_CREATED, build_console_tip(row))
+    publish_event(transaction, TipTopic.CREATED, row.id, row.user_id)
+    enqueue_webhooks(transaction, WebhookEventType.TIP_CREATED, build_console_tip(row))
     # Mail omits the author and the text: it gets forwarded, and reading it is not audited.
     mail = MailContent(
         subject=f"New tip: {row.category}",

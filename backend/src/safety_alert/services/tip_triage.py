@@ -47,5 +47,5 @@ async def change_tip_state(
     details = {"from": row.state, "to": state}
     record_audit_event(transaction, dispatcher, "tip.state_changed", tip_id, details)
     row.state = state
-    await publish_tip_update(transaction, row)
+    publish_tip_update(transaction, row)
     return build_console_tip(row)

@@ -73,6 +73,6 @@ async def look_up_tip(transaction: Transaction, lookup_token: str) -> Tip:
     return build_tip(require_tip(row))
 
 
-async def publish_tip_update(transaction: Transaction, row: TipRow) -> None:
+def publish_tip_update(transaction: Transaction, row: TipRow) -> None:
     row.updated_at = transaction.now
-    await publish_event(transaction, TipTopic.UPDATED, row.id, row.user_id)
+    publish_event(transaction, TipTopic.UPDATED, row.id, row.user_id)

@@ -41,7 +41,7 @@ async def deactivate_user(
         await delete_user_sessions(transaction.session, user_id)
         await revoke_user_shares(transaction, user_id)
         record_audit_event(transaction, administrator, "user.deactivated", user_id)
-        await publish_access_change(transaction, user_id)
+        publish_access_change(transaction, user_id)
     return _build_console_user(user)
 
 

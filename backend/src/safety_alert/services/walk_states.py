@@ -45,7 +45,7 @@ def get_walk_end_time(walk: WalkRow, now: datetime) -> datetime | None:
     return walk.expires_at if is_walk_overdue(walk, now) else walk.ended_at
 
 
-async def change_walk_state(transaction: Transaction, walk: WalkRow, target: WalkState) -> None:
+def change_walk_state(transaction: Transaction, walk: WalkRow, target: WalkState) -> None:
     """Change the state of a walk that the caller has locked."""
     require_transition(WALK_TRANSITIONS, walk.state, target)
     walk.state = target
@@ -53,7 +53,7 @@ async def change_walk_state(transaction: Transaction, walk: WalkRow, target: Wal
         walk.expires_at = transaction.now + STATE_TIMEOUTS[target]
     if target not in WALK_TRANSITIONS:
         walk.ended_at = min(transaction.now, walk.expires_at)
-    await publish_event(transaction, WalkTopic.UPDATED, walk.id, walk.user_id)
+    publish_event(transaction, WalkTopic.UPDATED, walk.id, walk.user_id)
 
 
 async def lock_user_and_walk(transaction: Transaction, user_id: UUID) -> WalkRow | None:
@@ -64,11 +64,11 @@ async def lock_user_and_walk(transaction: Transaction, user_id: UUID) -> WalkRow
     await lock_user(transaction.session, user_id)
     walk = await walks.lock_open_walk(transaction.session, user_id)
     if walk is not None and is_walk_overdue(walk, transaction.now):
-        await change_walk_state(transaction, walk, get_walk_state(walk, transaction.now))
+        change_walk_state(transaction, walk, get_walk_state(walk, transaction.now))
         return None
     return walk
 
 
 async def expire_overdue_walks(transaction: Transaction) -> None:
     for walk in await walks.claim_overdue_walks(transaction.session, transaction.now):
-        await change_walk_state(transaction, walk, get_walk_state(walk, transaction.now))
+        change_walk_state(transaction, walk, get_walk_state(walk, transaction.now))

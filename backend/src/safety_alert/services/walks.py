@@ -57,7 +57,7 @@ async def create_walk(
         expires_at=transaction.now + STATE_TIMEOUTS[WalkState.INVITED],
     )
     transaction.session.add(walk)
-    await publish_event(transaction, WalkTopic.UPDATED, walk.id, user_id)
+    publish_event(transaction, WalkTopic.UPDATED, walk.id, user_id)
     return build_friend_walk(transaction, walk)
 
 
@@ -69,7 +69,7 @@ async def start_walk(
     destination = (request.dest_label, request.dest_lat, request.dest_lng)
     is_repeat = destination == (walk.dest_label, walk.dest_lat, walk.dest_lng)
     if not (is_repeat and walk.state in TRACKED_STATES):
-        await change_walk_state(transaction, walk, WalkState.ACTIVE)
+        change_walk_state(transaction, walk, WalkState.ACTIVE)
         walk.started_at = transaction.now
         walk.dest_label, walk.dest_lat, walk.dest_lng = destination
         if (panic := await find_open_panic(transaction.session, user_id)) is not None:
@@ -83,7 +83,7 @@ async def finish_walk(
     await lock_user_and_walk(transaction, user_id)
     walk = await _get_own_walk(transaction, user_id, walk_id)
     if walk.state is not final_state:
-        await change_walk_state(transaction, walk, final_state)
+        change_walk_state(transaction, walk, final_state)
     return build_friend_walk(transaction, walk)
 
 
@@ -96,7 +96,7 @@ async def record_arrival_progress(
         walk.arrival_ping_count = ping_count
     # Arrival would take the map from the friend of someone who has asked for help.
     elif not await has_open_panic(transaction, user_id):
-        await change_walk_state(transaction, walk, WalkState.ARRIVED)
+        change_walk_state(transaction, walk, WalkState.ARRIVED)
     return walk.state
 
 
