@@ -15,6 +15,7 @@ import { mountNotificationRoutes, type NotificationControls } from './routes/not
 import { mountPanicRoutes, type PanicControls } from './routes/panics';
 import { mountPingRoutes, type PingControls } from './routes/pings';
 import { mountShareRoutes, type ShareControls } from './routes/shares';
+import { mountSummaryRoute } from './routes/summary';
 import { mountTimerRoutes, type TimerControls } from './routes/timers';
 import { mountTipRoutes, type TipControls } from './routes/tips';
 import { mountWalkRoutes, type WalkControls } from './routes/walks';
@@ -35,6 +36,8 @@ export interface FakeApi extends FaultControls, Pick<FakeApiContext, 'emitEvent'
   walks: WalkControls;
   /** The received requests of a route such as "POST /panics", failed ones included. */
   listRequests(route: string): Request[];
+  /** The route of every received request, in order of arrival. */
+  listRoutes(): string[];
   /** While unreachable, every connection is closed, HTTP and Socket.IO alike. */
   setReachable(isReachable: boolean): void;
   stopServer(): Promise<void>;
@@ -77,7 +80,7 @@ export async function startFakeApi(): Promise<FakeApi> {
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  return {
+  const api: FakeApi = {
     ...faults.controls,
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     accounts,
@@ -94,10 +97,13 @@ export async function startFakeApi(): Promise<FakeApi> {
     emitEvent: context.emitEvent,
     listRequests: (route) =>
       requests.filter((entry) => entry.route === route).map(({ request }) => request),
+    listRoutes: () => requests.map(({ route }) => route),
     setReachable,
     async stopServer() {
       setReachable(false);
       await sockets.close();
     },
   };
+  mountSummaryRoute(context, api);
+  return api;
 }

@@ -2,6 +2,7 @@ import type { DispatchStatus } from '../../../frontend/src/types/generated';
 import type { FakeApiContext } from '../context';
 
 export interface DispatchControls {
+  status: DispatchStatus;
   setOnline(online: boolean): void;
 }
 
@@ -9,6 +10,7 @@ export function mountDispatchRoutes({ router, emitEvent }: FakeApiContext): Disp
   const status: DispatchStatus = { online: true };
   router.get('/dispatch/status', (_request, response) => response.json(status));
   return {
+    status,
     setOnline(online) {
       status.online = online;
       emitEvent('dispatch:status', status);

@@ -57,11 +57,11 @@ test('a plan opens after a cold start while signed out', async () => {
   expectCompletePlan();
 });
 
-test('a failed first download can be retried', async () => {
-  api.setFault('GET /plans', { kind: 'error', status: 500 });
+test.each(['GET /plans', 'GET /me/summary'])('a failed first %s can be retried', async (route) => {
+  api.setFault(route, { kind: 'error', status: 500 });
   await launchSignedIn();
   await pressButton('Plans');
-  api.clearFault('GET /plans');
+  api.clearFault(route);
 
   await pressButton('Try again');
 

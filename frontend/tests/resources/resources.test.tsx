@@ -64,7 +64,28 @@ test('a phone number in an article can be dialled after a cold start offline', a
   ]);
 });
 
+test('a failed check for updates is reported', async () => {
+  api.setFault('GET /me/summary', { kind: 'error', status: 503 });
+  await restartApp();
+
+  await pressButton('Resources');
+
+  expect(screen.getByText(/Couldn’t check for updates/)).toBeOnTheScreen();
+});
+
+test('a later check that finds no change removes the report', async () => {
+  api.setFault('GET /me/summary', { kind: 'error', status: 503 });
+  await restartApp();
+  await pressButton('Resources');
+  api.clearFault('GET /me/summary');
+
+  await runAction(() => api.emitEvent('sync:required', {}));
+
+  expect(screen.queryByText(/Couldn’t check for updates/)).toBeNull();
+});
+
 test('a failed write is reported', async () => {
+  api.content.resources.pop();
   await restartApp({ beforeStart: ({ files }) => files.setWritesFailing(true) });
 
   await pressButton('Resources');

@@ -195,3 +195,12 @@ test.each([-3_600_000, 3_600_000])(
     expect(getStage()).toMatchObject({ endsAt: Date.parse('2030-03-04T20:30Z') });
   },
 );
+
+test('the countdown of a timer from another phone allows for the clock offset', async () => {
+  api.timers.setClockOffset(3_600_000);
+  const timer = api.timers.addTimer({ id: 'other-phone', durationMinutes: 30, note: '' });
+
+  await runAction(() => api.emitEvent('timer:update', timer));
+
+  expect(getStage()).toMatchObject({ endsAt: Date.parse('2030-03-04T20:30Z') });
+});

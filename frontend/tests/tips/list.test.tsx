@@ -32,7 +32,7 @@ async function openList() {
 beforeEach(() => launchSignedIn({ isHeadless: true }));
 
 test('the list shows a skeleton until the first fetch ends', async () => {
-  api.setFault('GET /tips', { kind: 'delay', delayMs: 1000 });
+  api.setFault('GET /me/summary', { kind: 'delay', delayMs: 1000 });
   await restartApp({ isHeadless: true });
   await openList();
   expect(screen.getByLabelText('Loading your tips')).toBeOnTheScreen();

@@ -10,12 +10,24 @@ import {
 } from './chatHistory';
 import { TypingStatus } from './TypingStatus';
 import { type ChatHistory, EMPTY_CHAT_HISTORY, INITIAL_CHAT_STATE } from '../../store/chatStore';
-import type { ChatMessage, ChatReadCommand, ChatSendCommand } from '../../types/generated';
+import type {
+  ChatHistoryPage,
+  ChatMessage,
+  ChatReadCommand,
+  ChatSendCommand,
+} from '../../types/generated';
 import { CHAT_PAGE_SIZE, fetchChatPage } from '../api/chatApi';
 import type { PersistentQueue } from '../queue/PersistentQueue';
 import type { PersistentStore } from '../storage/PersistentStore';
 import type { UserFeature } from '../user/UserFeature';
 import type { UserScope } from '../user/UserScope';
+
+const EMPTY_PAGE: ChatHistoryPage = {
+  items: [],
+  nextCursor: null,
+  openThreadId: null,
+  unreadCount: 0,
+};
 
 export class ChatService implements UserFeature {
   readonly pushKind = 'chat';
@@ -109,7 +121,9 @@ export class ChatService implements UserFeature {
 
   async syncState(): Promise<void> {
     try {
-      const page = await fetchChatPage(this.scope.httpClient);
+      const isEmpty =
+        this.getHistory().messages.length === 0 && !(await this.scope.loadSummary()).hasChatThreads;
+      const page = isEmpty ? EMPTY_PAGE : await fetchChatPage(this.scope.httpClient);
       this.setHistory(mergeLatestPage(this.getHistory(), page));
       this.store.setState({ latestPageStatus: 'loaded' });
     } catch (error) {

@@ -5,6 +5,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { FileAdapter } from '../../adapters/files';
 import type {
@@ -13,6 +14,7 @@ import type {
   ResourceList,
   Site,
   SitePlan,
+  SyncSummary,
 } from '../../types/generated';
 import { fetchIfChanged, type TaggedBody } from '../api/conditionalFetch';
 import { UnreachableError } from '../api/errors';
@@ -30,7 +32,7 @@ export interface ContentBodies {
 
 export type ContentPath = keyof ContentBodies;
 
-export const CONTENT_PATHS: ContentPath[] = [
+const CONTENT_PATHS: ContentPath[] = [
   '/site',
   '/contacts',
   '/map-points',
@@ -41,6 +43,14 @@ export const CONTENT_PATHS: ContentPath[] = [
 interface ContentQuery<Path extends ContentPath> {
   queryKey: ['content', Path];
   queryFn: QueryFunction<TaggedBody<ContentBodies[Path]>>;
+}
+
+function isCurrentCopy(
+  path: ContentPath,
+  { body, etag }: TaggedBody<object>,
+  { site, contentEtags }: SyncSummary,
+): boolean {
+  return path === '/site' ? shallow(body, { ...body, ...site }) : etag === contentEtags[path];
 }
 
 export class ContentService {
@@ -114,6 +124,28 @@ export class ContentService {
   ): Promise<ContentBodies[Path]> {
     await this.restoration;
     return (await this.queryClient.fetchQuery(this.buildQuery(path, httpClient))).body;
+  }
+
+  /** Downloads each path that differs from `summary`. */
+  async syncContent(httpClient: HttpClient, summary: SyncSummary): Promise<void> {
+    await this.restoration;
+    const { hasWriteFailed } = this.store.getState();
+    const syncPath = async (path: ContentPath): Promise<void> => {
+      const state = this.queryClient.getQueryState<TaggedBody<object>>(['content', path]);
+      if (!state?.data || !isCurrentCopy(path, state.data, summary)) {
+        await this.fetchContent(path, httpClient);
+      } else if (state.status === 'error' || hasWriteFailed) {
+        // Clears the error and writes the cache again.
+        this.queryClient.setQueryData(['content', path], state.data);
+      }
+    };
+    await Promise.all(CONTENT_PATHS.map(syncPath));
+  }
+
+  /** Puts each path into the state of a failed download. Never rejects. */
+  async reportFailure(error: unknown): Promise<void> {
+    const failingClient: HttpClient = () => Promise.reject(error);
+    await Promise.allSettled(CONTENT_PATHS.map((path) => this.fetchContent(path, failingClient)));
   }
 
   fetchSite(): Promise<Site> {

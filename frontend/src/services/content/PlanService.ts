@@ -47,12 +47,17 @@ export class PlanService {
 
   /**
    * Rejects when the plans or an image could not be downloaded. Refreshes run one at a time, so
-   * that none removes the images of another.
+   * that none removes the images of another. If the stored copy has `currentEtag`, only its missing
+   * images are requested.
    */
-  refreshPlans(httpClient: HttpClient): Promise<void> {
-    const refresh = this.lastOperation.then(() => this.runRefresh(httpClient));
+  refreshPlans(httpClient: HttpClient, currentEtag?: string): Promise<void> {
+    const refresh = this.lastOperation.then(() => this.runRefresh(httpClient, currentEtag));
     this.lastOperation = Promise.allSettled([refresh]);
     return refresh;
+  }
+
+  reportFailure(): void {
+    this.store.setState({ hasFailed: true });
   }
 
   getImageUri(name: string): string {
@@ -72,8 +77,8 @@ export class PlanService {
   }
 
   /** New images are written first and old ones removed last, so an interruption loses nothing. */
-  private async runRefresh(httpClient: HttpClient): Promise<void> {
-    const snapshot = await this.fetchSnapshot(httpClient);
+  private async runRefresh(httpClient: HttpClient, currentEtag?: string): Promise<void> {
+    const snapshot = await this.fetchSnapshot(httpClient, currentEtag);
     const imageUrls = snapshot.body.items.flatMap(({ images }) => images.map(({ url }) => url));
     const download = this.downloadMissingImages(httpClient, imageUrls);
     await new Promise<void>((resolve) => {
@@ -89,15 +94,17 @@ export class PlanService {
       throw new UnreachableError(`Image downloads failed: ${failedUrls.join(', ')}`);
   }
 
-  private async fetchSnapshot(httpClient: HttpClient): Promise<PlanSnapshot> {
+  private async fetchSnapshot(httpClient: HttpClient, currentEtag?: string): Promise<PlanSnapshot> {
     try {
-      const snapshot =
-        (await fetchPlansIfChanged(httpClient, this.snapshot?.etag)) ?? this.snapshot;
+      const storedEtag = this.snapshot?.etag;
+      const isCurrent = currentEtag !== undefined && currentEtag === storedEtag;
+      const newSnapshot = isCurrent ? null : await fetchPlansIfChanged(httpClient, storedEtag);
+      const snapshot = newSnapshot ?? this.snapshot;
       if (!snapshot) throw new UnreachableError('/plans: status 304 without a cached body');
       this.store.setState({ hasFailed: false });
       return snapshot;
     } catch (error) {
-      this.store.setState({ hasFailed: true });
+      this.reportFailure();
       throw error;
     }
   }

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { fetchDispatchStatus } from '../api/dispatchApi';
 import { RETRY_INTERVAL_MS } from '../queue/PersistentQueue';
 import type { UserFeature } from '../user/UserFeature';
 import type { UserScope } from '../user/UserScope';
@@ -18,13 +17,13 @@ export class DispatchPresence implements UserFeature {
   async syncState(): Promise<void> {
     this.probedAt = Date.now();
     const stateBeforeRequest = this.store.getState();
-    const status = await fetchDispatchStatus(this.scope.httpClient);
+    const { dispatchStatus } = await this.scope.loadSummary();
     const isSuperseded = this.store.getState() !== stateBeforeRequest;
     if (!isSuperseded && this.scope.realtime.store.getState().isConnected)
-      this.store.setState(status);
+      this.store.setState(dispatchStatus);
   }
 
-  /** The status request is also the probe that clears the offline badge. */
+  /** The summary request is also the probe that clears the offline badge. */
   async checkDeadlines(): Promise<void> {
     const { isOnline } = this.scope.device.connectivity.getState();
     if (!isOnline && Date.now() - this.probedAt >= RETRY_INTERVAL_MS)

@@ -68,6 +68,7 @@ export class ShareService implements UserFeature, TrackingSource {
   async syncState(): Promise<void> {
     // A share created during the request is missing from the response, but is not closed.
     const knownIds = this.store.getState().shares.map(({ id }) => id);
+    if (knownIds.length === 0 && !(await this.scope.loadSummary()).hasActiveShares) return;
     const activeShares = await fetchActiveShares(this.httpClient);
     await this.closeShares(knownIds.filter((id) => !activeShares.some((share) => share.id === id)));
     await this.addShares(activeShares);

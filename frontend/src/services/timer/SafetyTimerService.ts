@@ -50,7 +50,7 @@ export class SafetyTimerService implements UserFeature {
       () => this.getStage(),
       () => panic.isActive(),
     );
-    scope.realtime.onEvent('timer:update', (timer) => this.applyTimer(timer));
+    scope.realtime.onEvent('timer:update', (timer) => this.handleEvent(timer));
   }
 
   startFeature(): void {
@@ -130,9 +130,11 @@ export class SafetyTimerService implements UserFeature {
   async syncState(): Promise<void> {
     this.syncedAt = Date.now();
     const { timer: knownTimer } = this.store.getState();
+    const isKnownTimerOpen = knownTimer !== null && !isFinalTimer(knownTimer);
+    if (!isKnownTimerOpen && !(await this.scope.loadSummary()).hasOpenTimer) return;
     const runningTimer = await fetchRunningTimer(this.httpClient);
     if (runningTimer) await this.applyTimer(runningTimer);
-    else if (knownTimer && !isFinalTimer(knownTimer)) await this.syncEndedTimer(knownTimer.id);
+    else if (isKnownTimerOpen) await this.syncEndedTimer(knownTimer.id);
   }
 
   async checkDeadlines(): Promise<void> {
@@ -177,6 +179,13 @@ export class SafetyTimerService implements UserFeature {
         await this.store.saveState({ failure: classifyRefusal(operation, error.code) });
       void this.scope.syncFeature(this);
     }
+  }
+
+  private async handleEvent(timer: SafetyTimer): Promise<void> {
+    const knownIds = [this.store.getState().timer?.id, this.getOperation()?.timerId];
+    await this.applyTimer(timer);
+    // The countdown of a timer from another phone needs the clock offset of a response.
+    if (!knownIds.includes(timer.id)) await this.scope.syncFeature(this);
   }
 
   private async syncEndedTimer(timerId: string): Promise<void> {

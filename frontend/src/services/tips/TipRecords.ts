@@ -24,6 +24,10 @@ export class TipRecords {
     return this.store.getState().tipsById[tipId];
   }
 
+  hasNamedTips(): boolean {
+    return Object.values(this.store.getState().tipsById).some(({ userId }) => userId !== null);
+  }
+
   async mergeTips(tips: Tip[]): Promise<void> {
     if (tips.length === 0) return;
     const tipsById = { ...this.store.getState().tipsById };

@@ -56,7 +56,8 @@ export class TipService implements UserFeature {
     this.lookups.postponeAutomaticLookup();
     this.syncStore.setState({ isSyncing: true });
     try {
-      await this.records.mergeTips(await fetchNamedTips(this.scope.httpClient));
+      if (this.records.hasNamedTips() || (await this.scope.loadSummary()).hasNamedTips)
+        await this.records.mergeTips(await fetchNamedTips(this.scope.httpClient));
       this.syncStore.setState({ isSyncing: false, lastOutcome: 'succeeded' });
     } catch (error) {
       this.syncStore.setState({ isSyncing: false, lastOutcome: 'failed' });

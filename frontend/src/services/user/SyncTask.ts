@@ -1,4 +1,8 @@
-const MIN_RETRY_DELAY_MS = 10_000;
+/**
+ * The jitter spreads the retries of a whole site after an outage. It is drawn once, so features
+ * that failed together retry together and share one summary.
+ */
+const RETRY_DELAY_MS = 10_000 * (1 + Math.random());
 
 /** Runs one refetch at a time. Requests made while it runs share one more run after it. */
 export class SyncTask {
@@ -6,7 +10,7 @@ export class SyncTask {
   private isRunRequested = false;
   private retryAt = Infinity;
 
-  constructor(private readonly refetch: () => Promise<void> | undefined) {}
+  constructor(private readonly syncState: () => Promise<void> | undefined) {}
 
   /** Never rejects: a failure schedules a retry. */
   requestRun(): Promise<void> {
@@ -24,10 +28,9 @@ export class SyncTask {
       this.isRunRequested = false;
       this.retryAt = Infinity;
       try {
-        await this.refetch();
+        await this.syncState();
       } catch {
-        // The jitter spreads the retries of a whole site after an outage.
-        this.retryAt = Date.now() + MIN_RETRY_DELAY_MS * (1 + Math.random());
+        this.retryAt = Date.now() + RETRY_DELAY_MS;
       }
     }
     this.currentRun = null;

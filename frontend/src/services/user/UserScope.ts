@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
+import { SummaryLoader } from './SummaryLoader';
 import { SyncTask } from './SyncTask';
 import type { UserFeature } from './UserFeature';
 import type { PushMessage } from '../../adapters/push';
 import type { KeyValueStorage } from '../../adapters/storage';
 import type { QueueEntry } from '../../store/queueStore';
-import type { User } from '../../types/generated';
+import type { SyncSummary, User } from '../../types/generated';
 import type { ScreenRequest } from '../../types/navigation';
 import type { Unsubscribe } from '../../types/subscription';
 import type { HttpClient } from '../api/httpClient';
@@ -28,6 +29,7 @@ export class UserScope {
   readonly realtime: RealtimeConnection;
   /** Requests wait here until the navigator is mounted. */
   readonly navigation = createStore<{ requests: ScreenRequest[] }>(() => ({ requests: [] }));
+  private readonly summaryLoader: SummaryLoader;
   private readonly stores: PersistentStore<object>[] = [];
   private readonly queues: Pick<PersistentQueue<unknown>, 'sendAllEntries' | 'sendDueEntries'>[] =
     [];
@@ -43,6 +45,7 @@ export class UserScope {
   ) {
     this.httpClient = tokens.httpClient;
     this.realtime = new RealtimeConnection(device.config.apiUrl, tokens);
+    this.summaryLoader = new SummaryLoader(tokens.httpClient);
   }
 
   /** Call it in a constructor. The store is loaded before `startFeature` and erased on sign-out. */
@@ -98,6 +101,11 @@ export class UserScope {
       push.onOpen((message) => this.routePush(message, true)),
     );
     this.resumeSession();
+  }
+
+  /** Call it before the first `await` of `syncState`, so that all features share one request. */
+  loadSummary(): Promise<SyncSummary> {
+    return this.summaryLoader.loadSummary();
   }
 
   /** Never rejects. */

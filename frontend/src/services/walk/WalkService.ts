@@ -97,6 +97,7 @@ export class WalkService implements UserFeature, TrackingSource {
   async syncState(): Promise<void> {
     this.confirmedAt = Date.now();
     const { walk: knownWalk } = this.store.getState();
+    if (knownWalk?.endedAt !== null && !(await this.scope.loadSummary()).hasOpenWalk) return;
     const openWalk = await fetchOpenWalk(this.httpClient);
     if (openWalk) await this.applyWalk(openWalk);
     else if (knownWalk?.endedAt === null) await this.refetchWalk(knownWalk.id);
