@@ -5,29 +5,38 @@ That more than doubles the cost of a connection and of a broadcast.
 """
 
 import asyncio
-from collections.abc import Coroutine
+from collections.abc import Awaitable
 from contextlib import suppress
-from typing import Any
 
 import engineio
 import socketio
 from engineio import packet
+from starlette.datastructures import Headers
+from starlette.types import Message, Receive, Scope, Send
+
+REQUIRED_PARAMETERS = {b"EIO=4", b"transport=websocket"}
 
 
 class DirectSocketServer(socketio.AsyncServer):  # type: ignore[misc]
-    """Requires `transports=["websocket"]` and `async_handlers=False`."""
+    """Serves WebSockets only, and runs the handlers of one socket in order."""
 
     def _engineio_server_class(self) -> type:
         return _TransportServer
 
 
 class _TransportServer(engineio.AsyncServer):  # type: ignore[misc]
-    async def _handle_connect(self, environ: dict[str, Any], _transport: str) -> None:
-        """The base class has checked the origin, the transport and the protocol version."""
-        socket = DirectSocket(self, environ)
+    # Each socket times its own heartbeat.
+    _default_monitor_clients = False
+
+    async def handle_request(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if not self._is_valid_connection(scope):
+            # The base class sends the refusal.
+            await super().handle_request(scope, receive, send)
+            return
+        socket = DirectSocket(self, receive, send)
         self.sockets[socket.sid] = socket
         try:
-            await self._trigger_event("connect", socket.sid, environ)
+            await self._trigger_event("connect", socket.sid, {})
             await socket.run_until_closed()
         finally:
             await self._trigger_event("disconnect", socket.sid, self.reason.TRANSPORT_CLOSE)
@@ -36,35 +45,35 @@ class _TransportServer(engineio.AsyncServer):  # type: ignore[misc]
     async def handle_message(self, sid: str, data: str | bytes) -> None:
         await self._trigger_event("message", sid, data)
 
+    def _is_valid_connection(self, scope: Scope) -> bool:
+        origin = Headers(scope=scope).get("Origin")
+        return (
+            scope["type"] == "websocket"
+            and REQUIRED_PARAMETERS.issubset(scope["query_string"].split(b"&"))
+            and (not origin or not {origin, "*"}.isdisjoint(self.cors_allowed_origins))
+        )
+
 
 class DirectSocket:
     # The server reads these. A socket leaves `server.sockets` as soon as it has closed.
     connected = upgraded = True
     closed = False
 
-    def __init__(self, server: _TransportServer, environ: dict[str, Any]) -> None:
+    def __init__(self, server: _TransportServer, receive: Receive, send: Send) -> None:
         self.server = server
         self.sid: str = server.generate_id()
-        self._receive_message = environ["asgi.receive"]
-        self._send_message = environ["asgi.send"]
+        self._receive_message = receive
+        self._send_message = send
         # Its expiry ends `run_until_closed`.
         self._lifetime = asyncio.timeout(None)
         self._is_closing = False
         self._heartbeat_timer = self._schedule_ping()
 
     async def run_until_closed(self) -> None:
-        settings = {
-            "sid": self.sid,
-            "upgrades": [],
-            "pingTimeout": int(self.server.ping_timeout * 1000),
-            "pingInterval": int(self.server.ping_interval * 1000),
-            "maxPayload": self.server.max_http_buffer_size,
-        }
         try:
             with suppress(TimeoutError):
                 async with self._lifetime:
-                    await self._send_message({"type": "websocket.accept"})
-                    self._write_packet(packet.Packet(packet.OPEN, settings))
+                    await self._accept_connection()
                     while not self._is_closing:
                         await self._handle_message(await self._receive_message())
         finally:
@@ -74,7 +83,20 @@ class DirectSocket:
     async def send(self, outgoing_packet: packet.Packet) -> None:
         self._write_packet(outgoing_packet)
 
-    async def _handle_message(self, message: dict[str, Any]) -> None:
+    async def _accept_connection(self) -> None:
+        # The first message is `websocket.connect`.
+        await self._receive_message()
+        await self._send_message({"type": "websocket.accept"})
+        settings = {
+            "sid": self.sid,
+            "upgrades": [],
+            "pingTimeout": int(self.server.ping_timeout * 1000),
+            "pingInterval": int(self.server.ping_interval * 1000),
+            "maxPayload": self.server.max_http_buffer_size,
+        }
+        self._write_packet(packet.Packet(packet.OPEN, settings))
+
+    async def _handle_message(self, message: Message) -> None:
         data = message.get("text") or message.get("bytes") or ""
         if len(data) > self.server.max_http_buffer_size:
             self._is_closing = True
@@ -114,13 +136,14 @@ class DirectSocket:
             self._lifetime.reschedule(0)
 
 
-def _complete_without_suspending(write: Coroutine[object, None, None]) -> bool:
+def _complete_without_suspending(write: Awaitable[None]) -> bool:
+    steps = write.__await__()
     try:
-        write.send(None)
+        next(steps)
     except StopIteration:
         return True
     # uvicorn raises these for a connection that is lost or closing.
     except (OSError, RuntimeError):
         return False
-    write.close()
+    steps.close()
     return False

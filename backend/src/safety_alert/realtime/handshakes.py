@@ -12,11 +12,10 @@ from safety_alert.schemas.base import ApiModel, TrimmedText
 from safety_alert.services.authentication import authenticate_token
 from safety_alert.services.principals import Principal
 
-# Below Engine.IO's heartbeat timeout of 45 s. python-socketio never calls the disconnect handler
-# of a socket whose heartbeat times out just as its handshake is accepted.
+# Below Engine.IO's heartbeat timeout of 45 s, so the client learns why it was refused.
 HANDSHAKE_TIMEOUT_SECONDS = 30
 # The event loop accepts one connection per iteration, so handshakes that started at once would
-# form tiny batches. Each waits for the next multiple of this time.
+# form tiny batches. One that closely follows another waits for the next multiple of this time.
 START_INTERVAL_SECONDS = 0.025
 
 
@@ -27,6 +26,7 @@ class Handshake(ApiModel):
 class HandshakeAuthenticator:
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
+        self._last_arrival_time = 0.0
         # For each running lookup, the principals whose access has changed since it started.
         self._changed_ids_by_task: dict[object, set[UUID | None]] = {}
 
@@ -44,12 +44,17 @@ class HandshakeAuthenticator:
             handshake = Handshake.model_validate(auth)
         except ValidationError:
             raise UnauthenticatedError("auth.token is required") from None
-        await asyncio.sleep(-time.monotonic() % START_INTERVAL_SECONDS)
+        await self._wait_for_batch()
         try:
             async with asyncio.timeout(HANDSHAKE_TIMEOUT_SECONDS):
                 return await self._load_current_principal(handshake.token)
         except TimeoutError:
             raise UnavailableError(f"handshake exceeded {HANDSHAKE_TIMEOUT_SECONDS} s") from None
+
+    async def _wait_for_batch(self) -> None:
+        previous_time, self._last_arrival_time = self._last_arrival_time, time.monotonic()
+        if self._last_arrival_time - previous_time < START_INTERVAL_SECONDS:
+            await asyncio.sleep(-self._last_arrival_time % START_INTERVAL_SECONDS)
 
     async def _load_current_principal(self, token: str) -> Principal:
         task = asyncio.current_task()
