@@ -236,3 +236,17 @@ async def test_broadcast_reaches_each_of_15000_tokens_once(send_emergency, gatew
     await send_emergency()
 
     assert [len(pushes) for pushes in gateway.delivered.values()] == [1] * 15_000
+
+
+async def test_batch_stored_by_version_1_0_reaches_only_its_tokens(
+    publish_alert, drain_outbox, gateway, database
+):
+    await publish_alert(severity="emergency")
+    database.execute(
+        "UPDATE deliveries SET payload = payload - 'tokenRange' || %s WHERE channel = 'push'",
+        [json.dumps({"tokens": [IOS_TOKEN]})],
+    )
+
+    await drain_outbox()
+
+    assert list(gateway.delivered) == [IOS_TOKEN]

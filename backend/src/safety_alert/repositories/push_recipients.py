@@ -1,6 +1,4 @@
-from collections.abc import Sequence
-
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, literal, select
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from safety_alert.integrations.push_messages import PushRecipient
@@ -9,8 +7,15 @@ from safety_alert.models.panics import PanicRow
 from safety_alert.schemas.outbox import PushPayload
 
 
-async def list_all_device_tokens(session: AsyncSession) -> Sequence[str]:
-    return (await session.scalars(select(DeviceRow.token))).all()
+async def list_token_ranges(session: AsyncSession, size: int) -> list[tuple[str, str | None]]:
+    """Divide the device tokens into adjoining ranges of `size`. The last range has no end."""
+    index = func.row_number().over(order_by=DeviceRow.token) - 1
+    tokens = select(DeviceRow.token, index.label("token_index")).subquery()
+    first_tokens = await session.scalars(
+        select(tokens.c.token).where(tokens.c.token_index % size == 0).order_by(tokens.c.token)
+    )
+    starts = first_tokens.all()
+    return list(zip(starts, [*starts[1:], None], strict=False))
 
 
 async def list_push_recipients(session: AsyncSession, payload: PushPayload) -> list[PushRecipient]:
@@ -25,6 +30,11 @@ async def list_push_recipients(session: AsyncSession, payload: PushPayload) -> l
         statement = statement.where(DeviceRow.user_id == payload.user_id)
     if payload.tokens is not None:
         statement = statement.where(_match_tokens(payload.tokens))
+    if payload.token_range is not None:
+        start_token, end_token = payload.token_range
+        statement = statement.where(DeviceRow.token >= start_token)
+        if end_token is not None:
+            statement = statement.where(DeviceRow.token < end_token)
     return [PushRecipient(*row) for row in await session.execute(statement)]
 
 

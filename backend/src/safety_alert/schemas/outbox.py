@@ -39,4 +39,6 @@ class PushPayload(ApiModel):
     """None addresses every user."""
     tokens: list[str] | None = None
     """None addresses every device of the addressed users."""
+    token_range: tuple[str, str | None] | None = None
+    """Addresses the tokens from the first value up to, but excluding, the second."""
     content: PushContent

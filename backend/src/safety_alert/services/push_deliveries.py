@@ -3,11 +3,10 @@
 from datetime import datetime
 from uuid import uuid4
 
-from safety_alert.batches import split_into_batches
 from safety_alert.integrations.push_messages import Notification, PushMessage, build_notifications
 from safety_alert.models.deliveries import DeliveryRow
 from safety_alert.repositories.notifications import find_notification
-from safety_alert.repositories.push_recipients import list_all_device_tokens, list_push_recipients
+from safety_alert.repositories.push_recipients import list_push_recipients, list_token_ranges
 from safety_alert.runtime import Transaction
 from safety_alert.schemas.outbox import PushData, PushPayload
 from safety_alert.services.outbox import add_deliveries
@@ -18,24 +17,23 @@ BROADCAST_BATCH_SIZE = 2000
 
 def is_unsplit_broadcast(row: DeliveryRow) -> bool:
     payload = PushPayload.model_validate(row.payload)
-    return payload.user_id is None and payload.tokens is None
+    return payload.user_id is None and payload.tokens is None and payload.token_range is None
 
 
 async def split_broadcast(transaction: Transaction, row: DeliveryRow) -> None:
-    """Replace `row` with one delivery per batch of device tokens."""
-    tokens = await list_all_device_tokens(transaction.session)
+    """Replace `row` with one delivery per range of device tokens."""
     batch_rows = [
         DeliveryRow(
             id=uuid4(),
             channel=row.channel,
             kind=row.kind,
             concurrency_key=row.concurrency_key,
-            payload={**row.payload, "tokens": batch},
+            payload={**row.payload, "tokenRange": token_range},
             next_attempt_at=row.next_attempt_at,
             expires_at=row.expires_at,
             created_at=row.created_at,
         )
-        for batch in split_into_batches(tokens, BROADCAST_BATCH_SIZE)
+        for token_range in await list_token_ranges(transaction.session, BROADCAST_BATCH_SIZE)
     ]
     await transaction.session.delete(row)
     add_deliveries(transaction, batch_rows)
