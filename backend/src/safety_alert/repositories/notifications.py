@@ -1,20 +1,48 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, Select, Subquery, Table, Text, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import raiseload
 
 from safety_alert.models.content import MapPointCategory, MapPointRow, PlanRow
-from safety_alert.models.notifications import NotificationFeedRow, NotificationRow
+from safety_alert.models.notifications import (
+    NotificationFeedRow,
+    NotificationRow,
+    NotificationUpdateRow,
+)
 from safety_alert.repositories.pagination import RowPage, fetch_page
 from safety_alert.schemas.base import PageQuery
 
 EMPTY_FEED_REVISION = UUID(int=0)
 
 _SELECT_FEED_REVISION = select(NotificationFeedRow.revision)
+
+
+def _aggregate_json(rows: Table | Subquery, *order: ColumnElement[Any]) -> ColumnElement[Any]:
+    array = func.json_agg(rows.table_valued()).aggregate_order_by(*order)
+    return func.coalesce(array, func.json_build_array())
+
+
+def _build_feed_statement() -> Select[str]:
+    updates = NotificationUpdateRow.__table__
+    update_array = select(_aggregate_json(updates, updates.c.version)).where(
+        updates.c.notification_id == NotificationRow.id
+    )
+    latest = (
+        select(NotificationRow.__table__, update_array.label("updates"))
+        .order_by(NotificationRow.sent_at.desc(), NotificationRow.id.desc())
+        .limit(bindparam("limit"))
+        .subquery()
+    )
+    items = _aggregate_json(latest, latest.c.sent_at.desc(), latest.c.id.desc())
+    return select(func.json_build_object("items", items).cast(Text))
+
+
+_SELECT_FEED_JSON = _build_feed_statement()
 
 
 async def lock_notifications(session: AsyncSession) -> None:
@@ -35,6 +63,11 @@ async def fetch_notification_page(
 ) -> RowPage[NotificationRow]:
     sort_columns = (NotificationRow.sent_at, NotificationRow.id)
     return await fetch_page(session, select(NotificationRow), sort_columns, query)
+
+
+async def load_feed_json(session: AsyncSession, limit: int) -> str:
+    """Return `{"items": [...]}`, newest first. The ORM would take several times as long."""
+    return (await session.scalars(_SELECT_FEED_JSON, {"limit": limit})).one()
 
 
 async def claim_expired_notifications(

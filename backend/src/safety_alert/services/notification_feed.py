@@ -5,7 +5,6 @@ from uuid import UUID
 
 from safety_alert.repositories import notifications as repository
 from safety_alert.runtime import Runtime, Transaction
-from safety_alert.schemas.base import PageQuery
 from safety_alert.schemas.notifications import NotificationList
 
 FEED_LENGTH = 500
@@ -21,6 +20,5 @@ async def _load_revisions(transaction: Transaction, callers: Sequence[None]) -> 
 
 
 async def load_feed(transaction: Transaction) -> NotificationList:
-    query = PageQuery(limit=FEED_LENGTH)
-    page = await repository.fetch_notification_page(transaction.session, query)
-    return NotificationList.model_validate(page)
+    feed_json = await repository.load_feed_json(transaction.session, FEED_LENGTH)
+    return NotificationList.model_validate_json(feed_json)

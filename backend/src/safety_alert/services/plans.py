@@ -92,7 +92,8 @@ def _build_image_row(image: PlanImageInput) -> PlanImageRow:
             if bitmap.width * bitmap.height > MAX_IMAGE_MEGAPIXEL_COUNT * 1_000_000:
                 raise size_error
             # Decodes every pixel, which also detects a truncated file.
-            width, height = ImageOps.exif_transpose(bitmap).size
+            ImageOps.exif_transpose(bitmap, in_place=True)
+            width, height = bitmap.size
             # Pillow reports a phone camera's JPEG with an embedded preview as MPO.
             image_format = "JPEG" if bitmap.format == "MPO" else str(bitmap.format)
     except Image.DecompressionBombError:
