@@ -21,6 +21,8 @@ router = SocketRouter()
 RECONNECT_DELAY_SECONDS = 0.5
 # Bounds the time for which a batch relay blocks the event loop, and so a panic.
 RELAY_BATCH_SIZE = 25
+# During a burst, lets the next batch fill.
+BURST_DELAY_SECONDS = 0.1
 SYNC_EVENTS = [
     router.declare_event(audience, "sync:required", SyncRequired) for audience in Audience
 ]
@@ -87,6 +89,8 @@ class EventListener:
             except Exception:
                 logger.exception("relay failed for topic %s", events[0].topic)
                 await self._request_sync()
+            if 1 < len(events) < queue.batch_size:
+                await asyncio.sleep(BURST_DELAY_SECONDS)
 
     async def _run_recovery_handlers(self) -> None:
         while True:
