@@ -64,24 +64,24 @@ services:
   sockets-1:
     <<: *backend
     command: serve --port 8002
-    cpu_shares: 256
+    cpu_shares: 16
   sockets-2:
     <<: *backend
     command: serve --port 8003
-    cpu_shares: 256
+    cpu_shares: 16
   api-1:
     <<: *backend
     command: serve --port 8004
-    cpu_shares: 256
+    cpu_shares: 16
   api-2:
     <<: *backend
     command: serve --port 8005
-    cpu_shares: 256
+    cpu_shares: 16
 
   worker:
     <<: *backend
     command: worker
-    cpu_shares: 256
+    cpu_shares: 16
     # Longer than one delivery attempt.
     stop_grace_period: 20s
 

@@ -22,8 +22,6 @@ from safety_alert.services.principals import Principal
 
 logger = logging.getLogger(__name__)
 
-# A panic, its two relays and a periodic job can each hold a connection.
-CONNECTION_COUNT = 4
 TIMEOUT_SECONDS = 10
 
 
@@ -35,7 +33,8 @@ async def warm_up_urgent_paths(runtime: Runtime) -> None:
     """Stores nothing and notifies nobody. A failure is logged, and does not stop the server."""
     try:
         async with asyncio.timeout(TIMEOUT_SECONDS), asyncio.TaskGroup() as tasks:
-            for _ in range(CONNECTION_COUNT):
+            # Fills the pool, which would otherwise grow just as the whole site connects.
+            for _ in range(runtime.settings.database_pool_size):
                 tasks.create_task(_write_and_roll_back_records(runtime))
     except* Exception as errors:
         logger.warning("warm-up failed: %s", errors.exceptions[0])
