@@ -23,7 +23,7 @@ async function authorizeInBrowser(page: Page, stack: Stack, { button, forceLogin
 
 async function signInInBrowser(page: Page, stack: Stack, steps: LoginSteps) {
   const { grant } = await authorizeInBrowser(page, stack, steps);
-  return (await stack.visitor.post<SessionResponse>('/auth/sso', grant)).user;
+  return (await stack.anonymousClient.post<SessionResponse>('/auth/sso', grant)).user;
 }
 
 test('a test login gets a session from the server', async ({ signInOverHttp }) => {
@@ -45,16 +45,19 @@ test('the group claim gives a dispatcher their role', async ({ signInOverHttp })
 test('a code is refused with another PKCE verifier', async ({ stack }) => {
   const grant = await requestGrant(stack.issuer, 'sam');
 
-  const signIn = stack.visitor.post('/auth/sso', { ...grant, codeVerifier: 'x'.repeat(43) });
+  const signIn = stack.anonymousClient.post('/auth/sso', {
+    ...grant,
+    codeVerifier: 'x'.repeat(43),
+  });
 
   await expect(signIn).rejects.toThrow('sso_failed');
 });
 
 test('a code is refused the second time', async ({ stack }) => {
   const grant = await requestGrant(stack.issuer, 'sam');
-  await stack.visitor.post('/auth/sso', grant);
+  await stack.anonymousClient.post('/auth/sso', grant);
 
-  await expect(stack.visitor.post('/auth/sso', grant)).rejects.toThrow('sso_failed');
+  await expect(stack.anonymousClient.post('/auth/sso', grant)).rejects.toThrow('sso_failed');
 });
 
 test('Cancel on the login page returns access_denied', async ({ page, stack }) => {

@@ -26,7 +26,7 @@ test('restoring the snapshot brings back the sample site', async ({ database, st
 
   await database.restoreSnapshot();
 
-  expect(await stack.visitor.get('/site')).toMatchObject({ name: 'Northgate Works' });
+  expect(await stack.anonymousClient.get('/site')).toMatchObject({ name: 'Northgate Works' });
 });
 
 test('advancing the clock runs the jobs that become due', async ({ stack, signInOverHttp }) => {

@@ -149,7 +149,7 @@ async def connect_socket(base_url, ssl_context):
 @pytest.fixture
 async def receiver(administrator):
     async with serve_http(WebhookReceiver()) as receiver:
-        await receiver.subscribe(administrator, "panic.created")
+        await receiver.register_webhook(administrator, "panic.created")
         yield receiver
         await administrator.delete(f"/console/webhooks/{receiver.webhook['id']}")
 

@@ -18,7 +18,7 @@ export class Stack {
   readonly webUrl: string;
   readonly issuer: string;
   /** A client without credentials. */
-  readonly visitor: ApiClient;
+  readonly anonymousClient: ApiClient;
   private readonly workerProcesses = new ProcessGroup();
 
   constructor(
@@ -28,18 +28,20 @@ export class Stack {
     this.apiUrl = resources.publicUrl;
     this.webUrl = buildLoopbackUrl(resources.webPort);
     this.issuer = resources.issuer;
-    this.visitor = new ApiClient(this.apiUrl);
+    this.anonymousClient = new ApiClient(this.apiUrl);
   }
 
   /** Moves the server's clock, but not the browser's, and runs the jobs that become due. */
   async advanceClock(seconds: number): Promise<Date> {
-    const { now } = await this.visitor.post<{ now: string }>('/dev/clock/advance', { seconds });
+    const { now } = await this.anonymousClient.post<{ now: string }>('/dev/clock/advance', {
+      seconds,
+    });
     return new Date(now);
   }
 
   /** Mail arrives only after `startWorker`. */
   async listMails(): Promise<Mail[]> {
-    return (await this.visitor.get<{ items: Mail[] }>('/dev/mail')).items;
+    return (await this.anonymousClient.get<{ items: Mail[] }>('/dev/mail')).items;
   }
 
   async queryDatabase<Row extends QueryResultRow>(sql: string, values?: unknown[]): Promise<Row[]> {

@@ -52,7 +52,7 @@ export async function requestGrant(issuer: string, loginId: TestLogin['id']): Pr
 
 export async function signInOverHttp(stack: Stack, loginId: TestLogin['id']): Promise<HttpSession> {
   const grant = await requestGrant(stack.issuer, loginId);
-  const session = await stack.visitor.post<SessionResponse>('/auth/sso', grant);
+  const session = await stack.anonymousClient.post<SessionResponse>('/auth/sso', grant);
   return { ...session, api: new ApiClient(stack.apiUrl, session.accessToken) };
 }
 

@@ -73,9 +73,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   stack: async ({ resources, database, servers: _servers }, provide) => {
     const stack = new Stack(resources, database.client);
-    await stack.visitor.post('/dev/clock/reset');
+    await stack.anonymousClient.post('/dev/clock/reset');
     await database.restoreSnapshot();
-    await stack.visitor.delete('/dev/mail');
+    await stack.anonymousClient.delete('/dev/mail');
     await provide(stack);
     await stack.stopWorker();
   },

@@ -21,18 +21,18 @@ def sso_settings(settings, provider):
 
 
 @pytest.fixture
-def post_grant(visitor, sso_settings):
-    return lambda **overrides: visitor.post("/auth/sso", json={**GRANT, **overrides})
+def post_grant(anonymous_caller, sso_settings):
+    return lambda **overrides: anonymous_caller.post("/auth/sso", json={**GRANT, **overrides})
 
 
 @pytest.fixture
-def post_refresh(visitor):
-    return lambda token: visitor.post("/auth/refresh", json={"refreshToken": token})
+def post_refresh(anonymous_caller):
+    return lambda token: anonymous_caller.post("/auth/refresh", json={"refreshToken": token})
 
 
 @pytest.fixture
-def post_sign_out(visitor):
-    return lambda token: visitor.post("/auth/sign-out", json={"refreshToken": token})
+def post_sign_out(anonymous_caller):
+    return lambda token: anonymous_caller.post("/auth/sign-out", json={"refreshToken": token})
 
 
 @pytest.fixture

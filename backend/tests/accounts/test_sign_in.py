@@ -107,8 +107,8 @@ async def test_provider_fault_is_a_503(post_grant, provider, token_response):
     assert (await post_grant()).status_code == 503
 
 
-async def test_unreachable_provider_is_a_503(visitor):
-    response = await visitor.post("/auth/sso", json=GRANT)
+async def test_unreachable_provider_is_a_503(anonymous_caller):
+    response = await anonymous_caller.post("/auth/sso", json=GRANT)
 
     assert (response.status_code, response.json()["code"]) == (503, "identity_provider_unavailable")
 

@@ -70,8 +70,8 @@ def test_google_issuer_needs_a_required_claim(environment):
         ("code=c&redirect_uri=https://other.example.com", "code=c"),
     ],
 )
-async def test_callback_forwards_only_to_the_app(visitor, query, expected_query):
-    response = await visitor.get(f"/auth/callback?{query}")
+async def test_callback_forwards_only_to_the_app(anonymous_caller, query, expected_query):
+    response = await anonymous_caller.get(f"/auth/callback?{query}")
 
     expected_location = f"com.corporatesafetyalert.app://auth/callback?{expected_query}"
     assert (response.status_code, response.headers["Location"]) == (302, expected_location)

@@ -3,24 +3,26 @@ import pytest
 from tests.content.samples import SITE
 
 
-async def test_unconfigured_site_has_no_phone_or_position(visitor):
-    site = (await visitor.get("/site")).json()
+async def test_unconfigured_site_has_no_phone_or_position(anonymous_caller):
+    site = (await anonymous_caller.get("/site")).json()
 
     assert (site["securityPhone"], site["lat"], site["lng"]) == (None, None, None)
 
 
-async def test_security_phone_is_public_while_the_identity_provider_is_down(administrator, visitor):
+async def test_security_phone_is_public_while_the_identity_provider_is_down(
+    administrator, anonymous_caller
+):
     await administrator.put("/console/site", json=SITE)
 
-    site = (await visitor.get("/site")).json()
+    site = (await anonymous_caller.get("/site")).json()
 
     assert (site["securityPhone"], site["sso"]) == ("+441632960100", None)
 
 
-async def test_on_call_addresses_are_not_public(administrator, visitor):
+async def test_on_call_addresses_are_not_public(administrator, anonymous_caller):
     await administrator.put("/console/site", json={**SITE, "onCallEmails": ["duty@example.com"]})
 
-    assert "duty@example.com" not in (await visitor.get("/site")).text
+    assert "duty@example.com" not in (await anonymous_caller.get("/site")).text
 
 
 async def test_omitted_setting_keeps_its_value(administrator):

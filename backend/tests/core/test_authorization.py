@@ -34,8 +34,8 @@ async def collect_status_codes(caller, operations):
     }
 
 
-async def test_every_private_route_refuses_a_missing_token(visitor):
-    assert await collect_status_codes(visitor, PRIVATE_OPERATIONS) == dict.fromkeys(
+async def test_every_private_route_refuses_a_missing_token(anonymous_caller):
+    assert await collect_status_codes(anonymous_caller, PRIVATE_OPERATIONS) == dict.fromkeys(
         PRIVATE_OPERATIONS, 401
     )
 
@@ -54,9 +54,9 @@ async def test_every_employee_route_refuses_an_api_key(create_api_caller):
     )
 
 
-async def test_socket_refuses_a_missing_token(connect_socket, visitor):
+async def test_socket_refuses_a_missing_token(connect_socket, anonymous_caller):
     with pytest.raises(SocketConnectionError):
-        await connect_socket(visitor)
+        await connect_socket(anonymous_caller)
 
 
 async def test_console_socket_refuses_an_employee(connect_socket, employee):

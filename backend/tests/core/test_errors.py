@@ -14,8 +14,8 @@ async def throttled_employee(employee, runtime):
     return employee
 
 
-async def test_error_body_carries_the_request_id(visitor):
-    response = await visitor.get("/unknown")
+async def test_error_body_carries_the_request_id(anonymous_caller):
+    response = await anonymous_caller.get("/unknown")
 
     assert response.json() == {
         "code": "not_found",
@@ -30,12 +30,12 @@ async def test_oversized_body_is_refused_with_the_error_body(employee):
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
 
 
-async def test_unexpected_exception_reveals_no_details(app, visitor):
+async def test_unexpected_exception_reveals_no_details(app, anonymous_caller):
     @app.get("/failure")
     async def raise_error():
         raise RuntimeError("internal detail")
 
-    response = await visitor.get("/failure")
+    response = await anonymous_caller.get("/failure")
 
     assert (response.status_code, response.json()["message"]) == (500, "unexpected server error")
 

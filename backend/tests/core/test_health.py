@@ -1,8 +1,8 @@
 import httpx
 
 
-async def test_liveness_needs_no_credentials(visitor):
-    response = await visitor.get("/health/live")
+async def test_liveness_needs_no_credentials(anonymous_caller):
+    response = await anonymous_caller.get("/health/live")
 
     assert response.json() == {"status": "ok"}
 
@@ -14,8 +14,8 @@ async def test_started_server_is_ready(server_url):
     assert response.status_code == 200
 
 
-async def test_server_without_an_event_listener_is_not_ready(visitor):
-    response = await visitor.get("/health/ready")
+async def test_server_without_an_event_listener_is_not_ready(anonymous_caller):
+    response = await anonymous_caller.get("/health/ready")
 
     assert response.status_code == 503
 

@@ -45,7 +45,7 @@ async def create_receiver(administrator):
 
         async def create_receiver(*event_types):
             receiver = await stack.enter_async_context(serve_http(WebhookReceiver()))
-            await receiver.subscribe(administrator, *event_types)
+            await receiver.register_webhook(administrator, *event_types)
             return receiver
 
         yield create_receiver

@@ -33,7 +33,7 @@ class WebhookReceiver:
         self.status_code = 204
         self.is_hanging = False
 
-    async def subscribe(self, administrator, *event_types):
+    async def register_webhook(self, administrator, *event_types):
         body = {"url": self.url, "eventTypes": event_types}
         response = await administrator.post("/console/webhooks", json=body)
         self.webhook = response.raise_for_status().json()

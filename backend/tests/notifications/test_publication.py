@@ -41,7 +41,7 @@ async def test_id_of_another_publisher_is_refused(dispatcher, create_api_caller)
     assert response.json()["code"] == "id_conflict"
 
 
-@pytest.mark.parametrize(
+with_invalid_fields = pytest.mark.parametrize(
     ("field", "value"),
     [
         ("title", " "),
@@ -53,11 +53,20 @@ async def test_id_of_another_publisher_is_refused(dispatcher, create_api_caller)
         ("assemblyPointId", "00000000-0000-4000-8000-000000000001"),
     ],
 )
-async def test_invalid_field_is_named_and_nothing_is_stored(dispatcher, count_rows, field, value):
+
+
+@with_invalid_fields
+async def test_invalid_field_is_refused_by_name(dispatcher, field, value):
     response = await post_alert(dispatcher, **{field: value})
 
     assert response.status_code == 422
     assert response.json()["message"].startswith(f"{field}:")
+
+
+@with_invalid_fields
+async def test_refused_alert_is_not_stored(dispatcher, count_rows, field, value):
+    await post_alert(dispatcher, **{field: value})
+
     assert count_rows("notifications") == 0
 
 

@@ -36,8 +36,8 @@ async def test_request_line_carries_the_request_id(employee, log):
     assert line["requestId"] == response.headers["X-Request-Id"]
 
 
-async def test_request_line_omits_the_link_token(visitor, log):
-    await visitor.get(f"/w/{LINK_TOKEN}/status")
+async def test_request_line_omits_the_link_token(anonymous_caller, log):
+    await anonymous_caller.get(f"/w/{LINK_TOKEN}/status")
 
     assert len(parse_lines(log)) == 1
     assert LINK_TOKEN not in log.text
@@ -49,23 +49,23 @@ async def test_tip_request_leaves_no_line(employee, log):
     assert log.text == ""
 
 
-async def test_database_error_names_the_constraint_and_omits_the_row(app, visitor, log):
+async def test_database_error_names_the_constraint_and_omits_the_row(app, anonymous_caller, log):
     @app.get("/failure")
     async def violate_constraint(transaction: RequestTransaction):
         await transaction.session.execute(text("INSERT INTO site (id, name) VALUES (2, 'Secret')"))
 
-    await visitor.get("/failure")
+    await anonymous_caller.get("/failure")
 
     assert "ck_site_single_row" in log.text
     assert "Secret" not in log.text
 
 
-async def test_validation_error_names_the_function_and_omits_the_input(app, visitor, log):
+async def test_validation_error_names_the_function_and_omits_the_input(app, anonymous_caller, log):
     @app.get("/failure")
     async def parse_invalid_input():
         TypeAdapter(int).validate_python("I saw Sam take the laptop")
 
-    await visitor.get("/failure")
+    await anonymous_caller.get("/failure")
 
     assert "in parse_invalid_input" in log.text
     assert "laptop" not in log.text

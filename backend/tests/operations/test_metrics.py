@@ -15,10 +15,10 @@ def extra_variables():
 
 
 @pytest.fixture
-def scrape_metrics(visitor):
+def scrape_metrics(anonymous_caller):
     async def scrape_metrics():
         headers = {"Authorization": f"Bearer {METRICS_TOKEN}"}
-        lines = (await visitor.get("/metrics", headers=headers)).text.splitlines()
+        lines = (await anonymous_caller.get("/metrics", headers=headers)).text.splitlines()
         samples = [line.rsplit(" ", 1) for line in lines if line.startswith("safety_alert_")]
         return {name.removeprefix("safety_alert_"): float(value) for name, value in samples}
 
@@ -30,8 +30,8 @@ async def test_route_does_not_exist_without_the_setting(administrator):
     assert (await administrator.get("/metrics")).status_code == 404
 
 
-async def test_missing_token_is_refused(visitor):
-    assert (await visitor.get("/metrics")).status_code == 401
+async def test_missing_token_is_refused(anonymous_caller):
+    assert (await anonymous_caller.get("/metrics")).status_code == 401
 
 
 async def test_access_token_is_refused(administrator):

@@ -51,13 +51,13 @@ async def test_replayed_press_does_not_reopen_the_panic_that_it_joined(phone):
 @pytest.mark.parametrize("skew_seconds", [-7200, -20, 0, 20, 7200])
 @pytest.mark.parametrize(("age_seconds", "expected_state"), [(11, "sent"), (9, "resolved")])
 async def test_queued_resolve_is_ordered_against_other_triggers(
-    phone, visitor, clock, skew_seconds, age_seconds, expected_state
+    phone, anonymous_caller, clock, skew_seconds, age_seconds, expected_state
 ):
     phone.clock_skew = timedelta(seconds=skew_seconds)
     walk = await phone.start_walk()
     panic = await phone.raise_panic()
     clock.advance_time(seconds=10)
-    await visitor.post(f"{walk['url']}/alert")
+    await anonymous_caller.post(f"{walk['url']}/alert")
     clock.advance_time(seconds=10)
 
     result = await phone.resolve_panic(panic, endedAt=phone.get_time(seconds=-age_seconds))

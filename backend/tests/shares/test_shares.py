@@ -44,13 +44,13 @@ async def test_number_of_active_shares_is_limited(phone):
     assert response.json()["code"] == "too_many_shares"
 
 
-async def test_link_follows_the_position(phone, visitor):
+async def test_link_follows_the_position(phone, anonymous_caller):
     share = await phone.create_share()
 
     await phone.send_next_ping("share", share, lat=10)
     await phone.send_next_ping("share", share, lat=20)
 
-    assert (await visitor.get(f"{share['url']}/status")).json()["position"]["lat"] == 20
+    assert (await anonymous_caller.get(f"{share['url']}/status")).json()["position"]["lat"] == 20
 
 
 async def test_expired_share_stores_no_ping(phone, clock, count_rows):
@@ -73,14 +73,14 @@ async def test_share_of_another_user_cannot_be_revoked(phone, other_employee):
     assert (await other_employee.post(f"/shares/{share['id']}/revoke")).status_code == 404
 
 
-async def test_unknown_revoked_and_expired_links_look_the_same(phone, visitor, clock):
+async def test_unknown_revoked_and_expired_links_look_the_same(phone, anonymous_caller, clock):
     expired_share = await phone.create_share()
     revoked_share = await phone.create_share(durationMinutes=60)
     await phone.post_json(f"/shares/{revoked_share['id']}/revoke")
     clock.advance_time(minutes=15)
 
     urls = [expired_share["url"], revoked_share["url"], f"/s/{'a' * 32}", "/s/%00"]
-    responses = [await visitor.get(url) for url in urls]
+    responses = [await anonymous_caller.get(url) for url in urls]
 
     [(status_code, html)] = {(response.status_code, response.text) for response in responses}
     assert status_code == 404

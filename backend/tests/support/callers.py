@@ -24,7 +24,7 @@ class Caller(httpx.AsyncClient):
 
 
 @pytest.fixture
-def visitor(app):
+def anonymous_caller(app):
     """A caller without credentials."""
     return Caller(app)
 

@@ -86,10 +86,10 @@ class Phone:
 
 
 @pytest.fixture
-def phone(employee, visitor, clock):
-    return Phone(employee, visitor, clock)
+def phone(employee, anonymous_caller, clock):
+    return Phone(employee, anonymous_caller, clock)
 
 
 @pytest.fixture
-def other_phone(other_employee, visitor, clock):
-    return Phone(other_employee, visitor, clock)
+def other_phone(other_employee, anonymous_caller, clock):
+    return Phone(other_employee, anonymous_caller, clock)

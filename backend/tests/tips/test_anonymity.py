@@ -137,10 +137,10 @@ async def test_no_database_notification_identifies_the_author(
 
 
 async def test_session_does_not_record_when_the_app_was_opened(
-    employee, other_employee, visitor, clock, database
+    employee, other_employee, anonymous_caller, clock, database
 ):
     clock.advance_time(hours=1)
 
-    await visitor.post("/auth/refresh", json={"refreshToken": employee.refresh_token})
+    await anonymous_caller.post("/auth/refresh", json={"refreshToken": employee.refresh_token})
 
     assert database.execute("SELECT DISTINCT expires_at FROM user_sessions").rowcount == 1

@@ -67,11 +67,20 @@ async def test_employee_receives_updates_of_own_named_tips_only(
     assert await employee_socket.receive_event("tip:update") == named_tip | {"state": "received"}
 
 
-async def test_console_list_filters_by_state_and_pages(employee, dispatcher, clock):
+async def test_console_list_filters_by_state(employee, dispatcher):
     for state in ["received", "closed", "inReview"]:
+        await patch_state(dispatcher, await create_tip(employee), state)
+
+    response = await dispatcher.get("/console/tips", params={"state": ["received", "inReview"]})
+
+    assert {tip["state"] for tip in response.json()["items"]} == {"received", "inReview"}
+
+
+async def test_console_list_pages_newest_first(employee, dispatcher, clock):
+    for state in ["received", "inReview"]:
         clock.advance_time(seconds=1)
         await patch_state(dispatcher, await create_tip(employee), state)
-    query = {"state": ["received", "inReview"], "limit": 1}
+    query = {"limit": 1}
 
     first_page = (await dispatcher.get("/console/tips", params=query)).json()
     query["cursor"] = first_page["nextCursor"]

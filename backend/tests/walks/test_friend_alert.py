@@ -6,10 +6,10 @@ from safety_alert.services.link_status import LINK_READ_RATE_LIMIT
 
 
 @pytest.fixture
-async def alerted_walk(phone, visitor, outbox):
+async def alerted_walk(phone, anonymous_caller, outbox):
     walk = await phone.start_walk()
     await phone.send_next_ping("walk", walk, lat=10)
-    await visitor.post(f"{walk['url']}/alert")
+    await anonymous_caller.post(f"{walk['url']}/alert")
     return walk
 
 
@@ -25,23 +25,25 @@ async def test_alert_is_pushed_silently(alerted_walk, outbox):
     assert (push["data"]["kind"], push["sound"]) == ("panic", "none")
 
 
-async def test_concurrent_taps_record_one_trigger(phone, visitor, count_rows):
+async def test_concurrent_taps_record_one_trigger(phone, anonymous_caller, count_rows):
     walk = await phone.start_walk()
 
-    responses = await asyncio.gather(*(visitor.post(f"{walk['url']}/alert") for _ in range(4)))
+    responses = await asyncio.gather(
+        *(anonymous_caller.post(f"{walk['url']}/alert") for _ in range(4))
+    )
 
     assert [response.json()["state"] for response in responses] == ["alerted"] * 4
     assert count_rows("panic_triggers") == 1
 
 
-async def test_rate_limited_link_can_still_alert(phone, visitor, runtime):
+async def test_rate_limited_link_can_still_alert(phone, anonymous_caller, runtime):
     walk = await phone.start_walk()
     async with runtime.begin_transaction() as transaction:
         for _ in range(LINK_READ_RATE_LIMIT.per_minute):
             transaction.rate_limiter.record_use(LINK_READ_RATE_LIMIT, walk["token"])
-    assert (await visitor.get(f"{walk['url']}/status")).status_code == 429
+    assert (await anonymous_caller.get(f"{walk['url']}/status")).status_code == 429
 
-    assert (await visitor.post(f"{walk['url']}/alert")).json()["state"] == "alerted"
+    assert (await anonymous_caller.post(f"{walk['url']}/alert")).json()["state"] == "alerted"
 
 
 async def test_walk_pings_feed_the_panic(phone, alerted_walk):

@@ -100,9 +100,9 @@ class SequenceRun:
 )
 @given(setup_length=st.sampled_from([3, 3, 2, 1]), steps=st.lists(STEPS, min_size=6, max_size=16))
 async def test_random_actions_reach_no_invalid_state(
-    create_user, visitor, dispatcher, clock, database, setup_length, steps
+    create_user, anonymous_caller, dispatcher, clock, database, setup_length, steps
 ):
-    run = SequenceRun(Phone(await create_user(), visitor, clock), dispatcher, database)
+    run = SequenceRun(Phone(await create_user(), anonymous_caller, clock), dispatcher, database)
 
     for action, delay_seconds in [(action, 5) for action in WALK_SETUP[:setup_length]] + steps:
         clock.advance_time(seconds=delay_seconds)

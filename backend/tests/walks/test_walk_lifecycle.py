@@ -58,11 +58,11 @@ async def test_walk_of_another_user_is_not_found(phone, other_employee):
 
 
 @pytest.mark.parametrize(("answer", "state"), [("accept", "accepted"), ("decline", "declined")])
-async def test_repeated_answer_is_pushed_once(phone, visitor, outbox, answer, state):
+async def test_repeated_answer_is_pushed_once(phone, anonymous_caller, outbox, answer, state):
     walk = await phone.create_walk()
 
-    await visitor.post(f"{walk['url']}/{answer}")
-    await visitor.post(f"{walk['url']}/{answer}")
+    await anonymous_caller.post(f"{walk['url']}/{answer}")
+    await anonymous_caller.post(f"{walk['url']}/{answer}")
 
     assert [push["title"] for push in outbox.list_pushes()] == [f"Your friend {state}"]
 
@@ -77,10 +77,12 @@ async def test_invitation_expires_after_15_minutes(phone, clock, seconds, expect
 
 
 @pytest.mark.parametrize(("seconds", "expected_state"), [(899, "accepted"), (900, "expired")])
-async def test_acceptance_gives_15_minutes_to_start(phone, visitor, clock, seconds, expected_state):
+async def test_acceptance_gives_15_minutes_to_start(
+    phone, anonymous_caller, clock, seconds, expected_state
+):
     walk = await phone.create_walk()
     clock.advance_time(minutes=10)
-    await visitor.post(f"{walk['url']}/accept")
+    await anonymous_caller.post(f"{walk['url']}/accept")
 
     clock.advance_time(seconds=seconds)
 
@@ -106,11 +108,11 @@ async def test_expiry_reaches_the_phone(phone, clock, run_jobs, employee_socket)
     assert (await employee_socket.receive_event("walk:update"))["state"] == "expired"
 
 
-async def test_expired_invitation_cannot_be_accepted(phone, visitor, clock):
+async def test_expired_invitation_cannot_be_accepted(phone, anonymous_caller, clock):
     walk = await phone.create_walk()
     clock.advance_time(minutes=15)
 
-    assert (await visitor.post(f"{walk['url']}/accept")).status_code == 409
+    assert (await anonymous_caller.post(f"{walk['url']}/accept")).status_code == 409
 
 
 async def test_retry_works_before_the_expiry_job_runs(phone, clock):

@@ -53,7 +53,7 @@ async def run_workload(cluster, stack, settings):
         proxy.serve_connections() as proxy_url,
         run_phones(proxy_url, employees) as phones,
     ):
-        await receiver.subscribe(console, "panic.created", "tip.created")
+        await receiver.register_webhook(console, "panic.created", "tip.created")
         injector = FaultInjector(cluster, stack, phones, receiver, administrator)
         await injector.send_with_faults(records)
     await run_photo_cleanup(settings)

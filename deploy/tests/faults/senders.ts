@@ -34,7 +34,7 @@ export const SENDER_FACTORIES = {
 /** Omits PanicService, whose polling of hundreds of open panics would saturate a small machine. */
 function createPanicSender(scope: UserScope): Sender {
   const queue = scope.createQueue<PanicCreateRequest>('panicQueue', {
-    send: async (request) => void (await createPanic(scope.httpClient, request)),
+    sendPayload: async (request) => void (await createPanic(scope.httpClient, request)),
     isOrdered: false,
   });
   printOutcomes(queue);

@@ -36,7 +36,7 @@ export class SessionService {
         entries: [],
       }),
       {
-        send: (refreshToken) => revokeSession(device.publicClient, refreshToken),
+        sendPayload: (refreshToken) => revokeSession(device.publicClient, refreshToken),
         isOrdered: false,
       },
     );

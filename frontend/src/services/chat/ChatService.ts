@@ -47,12 +47,12 @@ export class ChatService implements UserFeature {
     this.cache = scope.createStore('chatCache', EMPTY_CHAT_HISTORY);
     this.typing = new TypingStatus(realtime);
     this.messageQueue = scope.createQueue('chatMessageQueue', {
-      send: async (command) =>
+      sendPayload: async (command) =>
         this.addMessage((await realtime.sendCommand('chat:send', command)) as ChatMessage),
       isOrdered: true,
     });
     this.receiptQueue = scope.createQueue('chatReceiptQueue', {
-      send: async (command) => void (await realtime.sendCommand('chat:read', command)),
+      sendPayload: async (command) => void (await realtime.sendCommand('chat:read', command)),
       isOrdered: true,
     });
     realtime.onEvent('chat:message', (message) => {

@@ -36,7 +36,7 @@ export class PingQueue {
     private readonly options: PingQueueOptions,
   ) {
     this.queue = scope.createQueue('pingQueue', {
-      send: (buffer) => this.sendBatch(buffer),
+      sendPayload: (buffer) => this.sendBatch(buffer),
       isOrdered: false,
       isReady: ({ parent }) => options.isParentReady(parent.id),
     });

@@ -20,7 +20,7 @@ export class CheckInService implements UserFeature {
   constructor(private readonly scope: UserScope) {
     this.store = scope.createStore('checkIns', INITIAL_CHECK_IN_STATE);
     this.queue = scope.createQueue('checkInQueue', {
-      send: (checkIn) => this.sendAnswer(checkIn),
+      sendPayload: (checkIn) => this.sendAnswer(checkIn),
       isOrdered: false,
     });
   }

@@ -45,7 +45,7 @@ export class PanicService implements UserFeature, TrackingSource {
   ) {
     this.store = scope.createStore('panic', INITIAL_PANIC_STATE);
     this.queue = scope.createQueue('panicQueue', {
-      send: async (operation) => this.applyEvent(await this.sendOperation(operation)),
+      sendPayload: async (operation) => this.applyEvent(await this.sendOperation(operation)),
       isOrdered: false,
     });
     this.httpClient = createClockOffsetClient(scope.httpClient, this.store);

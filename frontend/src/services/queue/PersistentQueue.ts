@@ -8,7 +8,7 @@ export const RETRY_INTERVAL_MS = 10_000;
 
 export interface QueueOptions<Payload> {
   /** Must be idempotent: an entry is sent again when its response is lost. */
-  send: (payload: Payload) => Promise<void>;
+  sendPayload: (payload: Payload) => Promise<void>;
   /** Whether an entry waits for the entries before it. */
   isOrdered: boolean;
   /** An entry waits while this returns false. */
@@ -97,7 +97,7 @@ export class PersistentQueue<Payload> {
       retryAt: this.attempts.getState()[id]?.retryAt ?? null,
     });
     try {
-      await this.options.send(entry.payload);
+      await this.options.sendPayload(entry.payload);
       if (this.findEntry(id) === entry) await this.removeEntry(id);
     } catch (error) {
       if (!(error instanceof RefusalError)) {

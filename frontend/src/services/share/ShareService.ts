@@ -35,7 +35,7 @@ export class ShareService implements UserFeature, TrackingSource {
   ) {
     this.store = scope.createStore('shares', INITIAL_SHARE_STATE);
     this.stopQueue = scope.createQueue('shareStopQueue', {
-      send: (shareId) => this.sendStop(shareId),
+      sendPayload: (shareId) => this.sendStop(shareId),
       isOrdered: false,
     });
     this.httpClient = createClockOffsetClient(scope.httpClient, this.store);

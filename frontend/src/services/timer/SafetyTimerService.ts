@@ -41,7 +41,7 @@ export class SafetyTimerService implements UserFeature {
   ) {
     this.store = scope.createStore('timer', INITIAL_TIMER_STATE);
     this.queue = scope.createQueue('timerQueue', {
-      send: (operation) => this.deliverOperation(operation),
+      sendPayload: (operation) => this.deliverOperation(operation),
       isOrdered: true,
     });
     this.httpClient = createClockOffsetClient(scope.httpClient, this.store);

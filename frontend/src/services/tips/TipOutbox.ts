@@ -37,11 +37,11 @@ export class TipOutbox {
   ) {
     this.uploadClient = new IdleTimeout(scope.httpClient).httpClient;
     this.tipQueue = scope.createQueue<QueuedTip>('tipQueue', {
-      send: (tip) => this.sendTip(tip),
+      sendPayload: (tip) => this.sendTip(tip),
       isOrdered: true,
     });
     this.answerQueue = scope.createQueue<QueuedAnswer>('tipAnswerQueue', {
-      send: (answer) => this.sendAnswer(answer),
+      sendPayload: (answer) => this.sendAnswer(answer),
       isOrdered: true,
     });
   }

@@ -43,7 +43,7 @@ export class WalkService implements UserFeature, TrackingSource {
   ) {
     this.store = scope.createStore('walk', INITIAL_WALK_STATE);
     this.queue = scope.createQueue('walkQueue', {
-      send: (operation) => this.sendFinish(operation),
+      sendPayload: (operation) => this.sendFinish(operation),
       isOrdered: false,
     });
     this.trail = new WalkTrail(scope);
