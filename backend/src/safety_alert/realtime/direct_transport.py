@@ -1,7 +1,7 @@
 """An Engine.IO WebSocket transport with one task per socket, for the sockets of a whole site.
 
 python-engineio runs five tasks per socket, and passes each packet through a queue and a new task.
-That more than doubles the cost of a connection and of a broadcast.
+That doubles the cost of a connection and of a broadcast.
 """
 
 import asyncio
