@@ -74,7 +74,7 @@ async def create_accounts(settings, names, roles):
             )
             transaction.session.add(user)
             await transaction.session.flush()
-            tokens = await start_session(transaction, user.id)
+            tokens = start_session(transaction, user.id)
             accounts[name] = Account(str(user.id), tokens.access_token, tokens.refresh_token)
     return accounts
 
