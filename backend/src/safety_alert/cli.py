@@ -6,6 +6,8 @@ from typing import Any
 import typer
 from typer.core import TyperGroup
 
+from safety_alert.garbage_collection import raise_collection_thresholds
+
 COMMAND_MODULES = {
     "migrate": "server",
     "serve": "server",
@@ -29,6 +31,8 @@ class LazyCommandGroup(TyperGroup):
     def get_command(self, ctx: Any, cmd_name: str) -> Any:
         if cmd_name not in COMMAND_MODULES:
             return None
+        # Imports allocate many objects and free almost none.
+        raise_collection_thresholds()
         module = import_module(f"safety_alert.commands.{COMMAND_MODULES[cmd_name]}")
         return typer.main.get_group(module.app).get_command(ctx, cmd_name)
 

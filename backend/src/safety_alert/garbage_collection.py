@@ -12,4 +12,8 @@ def configure_garbage_collection() -> None:
     """Call it after the application is built: existing objects are never traversed again."""
     gc.collect()
     gc.freeze()
+    raise_collection_thresholds()
+
+
+def raise_collection_thresholds() -> None:
     gc.set_threshold(*COLLECTION_THRESHOLDS)
