@@ -4,8 +4,8 @@ import gc
 
 # The default of (700, 10, 10) traverses every socket's objects many times while a site connects.
 # With these values a survivor reaches the oldest generation at once, and a full collection is
-# considered after about 2 million net allocations, which bounds the garbage of closed sockets.
-COLLECTION_THRESHOLDS = (10_000, 0, 100)
+# considered after about a million net allocations, which bounds the garbage of closed sockets.
+COLLECTION_THRESHOLDS = (10_000, 0, 50)
 
 
 def configure_garbage_collection() -> None:

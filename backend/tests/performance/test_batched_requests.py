@@ -27,11 +27,8 @@ def put_check_in(employee, alert, status):
     return employee.put(f"/notifications/{alert['id']}/check-in", json={"status": status})
 
 
-async def test_one_statement_gives_each_share_its_own_position(
-    phone, other_phone, database, record_statements
-):
+async def test_concurrent_pings_give_each_share_its_own_position(phone, other_phone, database):
     share, other_share = await phone.create_share(), await other_phone.create_share()
-    statements = record_statements()
 
     await gather_json(
         post_ping(phone, "share", share, lat=1), post_ping(other_phone, "share", other_share, lat=2)
@@ -39,7 +36,6 @@ async def test_one_statement_gives_each_share_its_own_position(
 
     rows = database.execute("SELECT id::text, last_lat FROM shares")
     assert {row["id"]: row["last_lat"] for row in rows} == {share["id"]: 1, other_share["id"]: 2}
-    assert count_matches(statements, "INSERT INTO pings") == 1
 
 
 async def test_arrival_ends_only_the_walk_that_arrived(phone, other_phone, clock):
@@ -75,17 +71,15 @@ async def test_concurrent_pings_of_one_share_are_all_stored(phone, database):
     assert database.execute("SELECT count(*) FROM pings").fetchone()["count"] == 3
 
 
-async def test_one_lookup_refreshes_each_session(employee, other_employee, record_statements):
+async def test_concurrent_refreshes_return_their_own_tokens(employee, other_employee):
     tokens = [employee.refresh_token, other_employee.refresh_token]
     expected_pairs = [(await post_refresh(employee, token)).json() for token in tokens]
-    statements = record_statements()
 
     pairs = await gather_json(*(post_refresh(employee, token) for token in tokens))
 
     assert [pair["refreshToken"] for pair in pairs] == [
         pair["refreshToken"] for pair in expected_pairs
     ]
-    assert count_matches(statements, "FOR UPDATE") == 1
 
 
 async def test_superseded_refresh_token_does_not_undo_a_rotation_of_its_batch(employee):
@@ -99,18 +93,14 @@ async def test_superseded_refresh_token_does_not_undo_a_rotation_of_its_batch(em
     assert (await post_refresh(employee, pair["refreshToken"])).status_code == 200
 
 
-async def test_one_statement_stores_each_check_in(
-    dispatcher, employee, other_employee, record_statements
-):
+async def test_concurrent_check_ins_return_their_own_status(dispatcher, employee, other_employee):
     alert = await publish_alert(dispatcher, checkInRequested=True)
-    statements = record_statements()
 
     check_ins = await gather_json(
         put_check_in(employee, alert, "safe"), put_check_in(other_employee, alert, "needHelp")
     )
 
     assert [check_in["status"] for check_in in check_ins] == ["safe", "needHelp"]
-    assert count_matches(statements, "INSERT INTO check_ins") == 1
 
 
 async def test_check_in_for_an_unknown_alert_fails_alone(dispatcher, employee, other_employee):
@@ -146,3 +136,36 @@ async def test_current_panic_is_returned_only_to_its_user(phone, employee, other
     )
 
     assert panics == [None, panic]
+
+
+async def test_concurrent_pings_share_one_statement(phone, other_phone, record_statements):
+    share, other_share = await phone.create_share(), await other_phone.create_share()
+    statements = record_statements()
+
+    await gather_json(
+        post_ping(phone, "share", share), post_ping(other_phone, "share", other_share)
+    )
+
+    assert count_matches(statements, "INSERT INTO pings") == 1
+
+
+async def test_concurrent_refreshes_share_one_lookup(employee, other_employee, record_statements):
+    tokens = [employee.refresh_token, other_employee.refresh_token]
+    statements = record_statements()
+
+    await gather_json(*(post_refresh(employee, token) for token in tokens))
+
+    assert count_matches(statements, "FOR UPDATE") == 1
+
+
+async def test_concurrent_check_ins_share_one_statement(
+    dispatcher, employee, other_employee, record_statements
+):
+    alert = await publish_alert(dispatcher, checkInRequested=True)
+    statements = record_statements()
+
+    await gather_json(
+        put_check_in(employee, alert, "safe"), put_check_in(other_employee, alert, "safe")
+    )
+
+    assert count_matches(statements, "INSERT INTO check_ins") == 1

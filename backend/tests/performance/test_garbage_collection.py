@@ -5,15 +5,15 @@ import pytest
 
 from safety_alert.garbage_collection import configure_garbage_collection
 
-CYCLE_COUNT = 14
-SOCKET_COUNT = 5000
+CYCLE_COUNT = 10
+SOCKET_COUNT = 2000
 
 
 class CyclicSocket:
-    """Like a real socket, it has about 100 objects. Only the collector can free it."""
+    """Like a real socket, it has about 200 objects and only the collector can free it."""
 
     def __init__(self):
-        self.parts = [[self] for _ in range(100)]
+        self.parts = [[self] for _ in range(200)]
 
 
 @pytest.fixture
@@ -32,4 +32,4 @@ def test_garbage_of_connect_cycles_stays_bounded():
     for _ in range(CYCLE_COUNT):
         uncollected_sockets.update([CyclicSocket() for _ in range(SOCKET_COUNT)])
 
-    assert len(uncollected_sockets) <= 5 * SOCKET_COUNT
+    assert len(uncollected_sockets) <= 3 * SOCKET_COUNT

@@ -76,11 +76,11 @@ async def test_console_list_filters_by_state(employee, dispatcher):
     assert {tip["state"] for tip in response.json()["items"]} == {"received", "inReview"}
 
 
-async def test_console_list_pages_newest_first(employee, dispatcher, clock):
-    for state in ["received", "inReview"]:
+async def test_filtered_console_list_pages_newest_first(employee, dispatcher, clock):
+    for state in ["received", "closed", "inReview"]:
         clock.advance_time(seconds=1)
         await patch_state(dispatcher, await create_tip(employee), state)
-    query = {"limit": 1}
+    query = {"state": ["received", "inReview"], "limit": 1}
 
     first_page = (await dispatcher.get("/console/tips", params=query)).json()
     query["cursor"] = first_page["nextCursor"]
